@@ -1,0 +1,139 @@
+import { LOAN_STATUSES, OUTLOOK_STATUSES, REMINDER_KINDS } from '@payday/rules';
+import { z } from 'zod';
+import { MEMO_CODES, PAYMENT_STATUSES, TRANSACTION_TYPES } from './codes';
+import type { Endpoint } from './endpoint';
+import { Cents, choiceField, Day, Id, Instant, languageField, Values } from './fields';
+import { FundingMethod } from './funding';
+
+export const Loan = z.object({
+  id: Id,
+  principal_cents: Cents,
+  fee_cents: Cents,
+  balance_cents: Cents,
+  min_due_cents: Cents,
+  due_date: Day,
+  original_due_date: Day,
+  extensions_used: z.int(),
+  status: z.enum(LOAN_STATUSES),
+  opened_at: Instant,
+  /** The advance came back from the bank: nothing is debited and nothing falls late. */
+  on_hold: z.boolean(),
+  returned_fee_cents: Cents,
+});
+export type Loan = z.infer<typeof Loan>;
+
+export const Payment = z.object({
+  id: Id,
+  loan_id: Id,
+  funding_method_id: Id,
+  method: FundingMethod.pick({ kind: true, brand: true, last4: true }),
+  amount_cents: Cents,
+  scheduled_for: Day,
+  status: z.enum(PAYMENT_STATUSES),
+  reference_no: z.string(),
+  /** A processor's decline code or a bank's return code. */
+  failure_code: z.string().nullable(),
+  failure_message: z.string().nullable(),
+  /** For a bank debit that has been sent. */
+  settles_on: Day.nullable(),
+  can_cancel: z.boolean(),
+  cancel_until: Instant.nullable(),
+  /** The same cut-off on the customer's own clock. */
+  cancel_until_local: z.object({ date: Day, time: z.string() }).nullable(),
+  created_at: Instant,
+});
+export type Payment = z.infer<typeof Payment>;
+
+export const Outlook = z.object({
+  status: z.enum(OUTLOOK_STATUSES),
+  payable_cents: Cents,
+  uncovered_cents: Cents,
+  last_change_date: Day.nullable(),
+  late_fee_cents: Cents,
+  /** The last day on which paying avoids the late fee. */
+  last_grace_day: Day,
+  /** A hardship message is open, and holds the late fee. */
+  late_fee_held: z.boolean(),
+});
+export type Outlook = z.infer<typeof Outlook>;
+
+export const Tier = z.object({
+  id: Id,
+  name: z.string(),
+  names: z.object({ en: z.string(), es: z.string() }),
+  discount_pct: z.number(),
+  on_time_payments_required: z.int(),
+});
+export type Tier = z.infer<typeof Tier>;
+
+export const Home = z.object({
+  today: Day,
+  now: Instant,
+  loan: Loan.nullable(),
+  /** Scheduled and processing, by date. */
+  payments: z.array(Payment),
+  outlook: Outlook.nullable(),
+  tier: Tier,
+  /** The latest failure, while it leaves something uncovered and no payment has followed it. */
+  failed_payment: Payment.nullable(),
+  funding_methods: z.array(FundingMethod),
+  /** From today to the first one after the due date. */
+  paydays: z.array(Day),
+  /** A payment scheduled before this day cannot be cancelled any more. */
+  first_cancellable_date: Day,
+  /** Still to come; none when the customer has switched reminders off. */
+  reminders: z.array(z.object({ kind: z.enum(REMINDER_KINDS), date: Day, at: Instant })),
+  customer: z.object({
+    id: Id,
+    first_name: z.string().nullable(),
+    language: languageField,
+    reminders_enabled: z.boolean(),
+  }),
+});
+export type Home = z.infer<typeof Home>;
+
+export const Transaction = z.object({
+  id: Id,
+  loan_id: Id,
+  type: z.enum(TRANSACTION_TYPES),
+  amount_cents: Cents,
+  balance_after_cents: Cents,
+  posted_at: Instant,
+  /** In the loan's time zone. */
+  posted_on: Day,
+  memo: z.string(),
+  memo_code: z.enum(MEMO_CODES),
+  /** Any of `old_date`, `new_date`, `bps`, `last4`, `reference_no`, `paid_on`, `failure_code`. */
+  memo_values: Values,
+});
+export type Transaction = z.infer<typeof Transaction>;
+
+export const loanEndpoints = {
+  'GET /loan': { summary: 'All that Home shows', reply: Home },
+  'POST /loan/calendar-link': {
+    summary: 'Get a short-lived link to the due date as an .ics file',
+    status: 201,
+    reply: z.object({ url: z.string() }),
+  },
+  'GET /transactions': {
+    summary: 'History over all loans, newest first',
+    query: z.object({
+      type: choiceField([...TRANSACTION_TYPES, '']).optional(),
+      cursor: z
+        .string()
+        .regex(/^\d{0,15}$/, 'field.invalid')
+        .optional(),
+    }),
+    reply: z.object({ transactions: z.array(Transaction), next_cursor: z.string().nullable() }),
+  },
+  'GET /vip': {
+    summary: 'Tier, discount and progress',
+    reply: z.object({
+      tier: Tier,
+      next_tier: Tier.nullable(),
+      on_time_payments: z.int(),
+      /** The tier cannot rise while a loan is past due. */
+      frozen: z.boolean(),
+    }),
+  },
+} as const satisfies Record<string, Endpoint>;

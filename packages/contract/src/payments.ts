@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import type { Endpoint } from './endpoint';
+import { centsField, dayField, idField, idParams } from './fields';
+import { Home, Payment } from './loan';
+
+export const idempotencyKeyField = z.string().regex(/^[\x20-\x7e]{1,200}$/);
+
+export const PaymentInput = z.object({
+  amount_cents: centsField,
+  funding_method_id: idField,
+  scheduled_for: dayField.optional(),
+});
+export type PaymentInput = z.infer<typeof PaymentInput>;
+
+const PaymentReply = z.object({ payment: Payment, home: Home });
+
+export const paymentEndpoints = {
+  'POST /payments': {
+    summary: 'Pay today, or schedule a payment',
+    keyed: true,
+    body: PaymentInput,
+    status: 201,
+    reply: PaymentReply,
+  },
+  'POST /payment-attempts/close': {
+    summary: 'Learn what became of a key without paying. An unused key can never pay afterwards',
+    keyed: true,
+    reply: PaymentReply.extend({ payment: Payment.nullable() }),
+  },
+  'GET /payments': {
+    summary: 'Payments of every status, newest first',
+    reply: z.object({ payments: z.array(Payment) }),
+  },
+  'POST /payments/:id/cancel': {
+    summary: 'Cancel a scheduled payment',
+    params: idParams,
+    reply: PaymentReply,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,63 @@
+// Stored codes become sentences here, for the server and the app alike.
+import type { FundingMethod, Transaction, Values } from '@payday/contract';
+import type { ErrorCode } from '@payday/contract/codes';
+import { isLackOfFunds, returnMeaning, type Cents, type Day } from '@payday/rules';
+import type { CatalogKey, Translate } from './translator';
+
+export type MaskedMethod = Pick<FundingMethod, 'kind' | 'brand' | 'last4'>;
+
+function methodType({ kind, brand }: MaskedMethod): 'card' | 'savings' | 'checking' {
+  if (kind === 'card') return 'card';
+  return brand === 'savings' ? 'savings' : 'checking';
+}
+
+/** For a list: "Visa •••• 4242". */
+export const wordMethod = (t: Translate, method: MaskedMethod): string =>
+  t(`method.label.${methodType(method)}`, { brand: method.brand, last4: method.last4 });
+
+/** To follow "your" or "su" in a sentence: "card ending in 4242". */
+export const wordMethodInSentence = (t: Translate, method: MaskedMethod): string =>
+  t(`method.phrase.${methodType(method)}`, { last4: method.last4 });
+
+/** A processor's decline code or a bank's return code. */
+export function wordFailure(t: Translate, code: string): string {
+  if (isLackOfFunds(code)) return t('failure.lack_of_funds');
+  if (code === 'expired_card' || code === 'invalid_card') return t(`failure.${code}`);
+  if (!/^R\d\d$/.test(code)) return t('failure.declined');
+  return t(`failure.${returnMeaning(code)}`);
+}
+
+export function wordError(t: Translate, code: ErrorCode, values: Values = {}): string {
+  const reason = values.failure_code;
+  return reason ? wordFailure(t, String(reason)) : t(`error.${code}`, { replace: values });
+}
+
+/** A schema's message is a catalog key, unless zod wrote it itself. */
+export function fieldKeyOf(message: string | undefined): CatalogKey {
+  return (message?.startsWith('field.') ? message : 'field.invalid') as CatalogKey;
+}
+
+export const wordMemo = (
+  t: Translate,
+  row: Pick<Transaction, 'memo_code' | 'memo_values'>,
+): string => t(`memo.${row.memo_code}`, { replace: row.memo_values });
+
+export interface AuthorizedDebit {
+  lender: string;
+  amount_cents: Cents;
+  method: MaskedMethod;
+  scheduled_for: Day;
+  today: Day;
+}
+
+/** The sentence that the customer agrees to. The app shows it, and the server stores it. */
+export function wordAuthorization(t: Translate, debit: AuthorizedDebit): string {
+  const values = {
+    lender: debit.lender,
+    amount: debit.amount_cents,
+    method: wordMethodInSentence(t, debit.method),
+    date: debit.scheduled_for,
+  };
+  if (debit.scheduled_for > debit.today) return t('authorization.later', values);
+  return t(`authorization.${debit.method.kind}_today`, values);
+}
