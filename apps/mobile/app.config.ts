@@ -1,0 +1,59 @@
+import type { ExpoConfig } from 'expo/config';
+import en from '../../packages/locales/en.json';
+import es from '../../packages/locales/es.json';
+import brand from './brand.json';
+
+if (!brand.apiUrl.startsWith('https://')) {
+  throw new Error(`brand.json: apiUrl must start with https://, but is "${brand.apiUrl}".`);
+}
+
+// Android allows plain HTTP in debug builds only, by itself; iOS has to be told.
+const development = process.env.APP_VARIANT === 'development';
+
+const config: ExpoConfig = {
+  name: brand.name,
+  slug: brand.slug,
+  version: brand.version,
+  scheme: brand.scheme,
+  icon: brand.icon,
+  userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
+  locales: {
+    en: { ios: { NSFaceIDUsageDescription: en.permission.faceId } },
+    es: { ios: { NSFaceIDUsageDescription: es.permission.faceId } },
+  },
+  ios: {
+    bundleIdentifier: brand.iosBundleId,
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: development,
+      },
+    },
+  },
+  android: {
+    package: brand.androidPackage,
+    // The saved account data must not reach a cloud backup.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: brand.icon, backgroundColor: brand.iconBackground },
+    // Libraries ask for these, and the app reads no file or photo.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+    ],
+  },
+  web: { output: 'single' },
+  plugins: [
+    'expo-secure-store',
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-local-authentication', { faceIDPermission: en.permission.faceId }],
+    ['expo-notifications', { color: brand.iconBackground }],
+  ],
+  extra: { apiUrl: brand.apiUrl },
+};
+
+export default config;

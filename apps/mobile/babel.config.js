@@ -1,0 +1,5 @@
+module.exports = (api) => ({
+  presets: ['babel-preset-expo'],
+  // Jest cannot run import() without experimental flags.
+  plugins: api.env('test') ? ['dynamic-import-node'] : [],
+});

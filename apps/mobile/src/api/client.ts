@@ -1,0 +1,103 @@
+import type { EndpointName, Endpoints, ErrorReply, Reply, Sent } from '@payday/contract';
+import { API_PREFIX } from '@payday/contract/codes';
+import axios, { type AxiosRequestConfig } from 'axios';
+import { serverUrl } from '../native/server';
+import { useConnection } from '../state/connection';
+import { useLanguageStore } from '../state/language';
+import { closeSession, useSession } from '../state/session';
+import { RequestFailed, type Failure } from './failure';
+
+const TIMEOUT_MS = 15_000;
+
+const http = axios.create({
+  baseURL: serverUrl + API_PREFIX,
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+http.interceptors.request.use(
+  (config) => {
+    const { token } = useSession.getState();
+    if (token) config.headers.setAuthorization(`Bearer ${token}`);
+    config.headers.set('Accept-Language', useLanguageStore.getState().language);
+    return config;
+  },
+  undefined,
+  // A request goes out under the sign-in that made it, even if that ends a moment later.
+  { synchronous: true },
+);
+
+function classify(error: unknown): Failure {
+  if (!axios.isAxiosError<Partial<ErrorReply> | undefined>(error)) return { kind: 'server' };
+  if (!error.response) return { kind: error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable' };
+  const refusal = error.response.data?.error;
+  return refusal?.code && error.response.status < 500
+    ? { kind: 'refused', ...refusal }
+    : { kind: 'server' };
+}
+
+async function send<Data>(config: AxiosRequestConfig): Promise<Data> {
+  if (useConnection.getState().offline) throw new RequestFailed({ kind: 'offline' });
+  const { token } = useSession.getState();
+  const outcome = await http.request<Data>(config).catch(classify);
+
+  if (token && token !== useSession.getState().token) {
+    throw new RequestFailed({ kind: 'abandoned' });
+  }
+  if ('kind' in outcome) {
+    if (token && outcome.kind === 'refused' && outcome.code === 'signed_out') {
+      void closeSession({ expired: true });
+    }
+    throw new RequestFailed(outcome);
+  }
+  // Such as the sign-in page of a hotel's wifi, which must not be taken for our answer.
+  if (outcome.status !== 204 && typeof outcome.data !== 'object') {
+    throw new RequestFailed({ kind: 'unreachable' });
+  }
+  return outcome.data;
+}
+
+type Part<N extends EndpointName, P extends 'params' | 'body'> =
+  undefined extends Sent<N, P> ? { [K in P]?: Sent<N, P> } : { [K in P]: Sent<N, P> };
+
+export type RequestParts<N extends EndpointName> = Part<N, 'params'> &
+  Part<N, 'body'> & { query?: Sent<N, 'query'> } & (Endpoints[N] extends { keyed: true }
+    ? { idempotencyKey: string }
+    : { idempotencyKey?: undefined });
+
+interface AnyParts {
+  params?: Record<string, string>;
+  query?: object;
+  body?: unknown;
+  idempotencyKey?: string;
+}
+
+/** Calls a route of the contract. It throws `RequestFailed`, and never retries or queues. */
+export function request<N extends EndpointName>(
+  name: N,
+  ...[parts]: object extends RequestParts<N> ? [RequestParts<N>?] : [RequestParts<N>]
+): Promise<Reply<N>> {
+  const { params, query, body, idempotencyKey } = (parts ?? {}) as AnyParts;
+  const [method, path = ''] = name.split(' ');
+  return send({
+    method,
+    url: path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params?.[key] ?? '')),
+    params: query,
+    data: body,
+    // With no body, axios would otherwise announce a form, which the server does not take.
+    headers: {
+      'Idempotency-Key': idempotencyKey,
+      'Content-Type': body === undefined ? false : 'application/json',
+    },
+  });
+}
+
+/** Calls one of the demo's own routes, such as '/demo-customers'. */
+export function requestSandbox<Data>(
+  method: 'GET' | 'POST',
+  url: string,
+  query?: object,
+): Promise<Data> {
+  const data = method === 'POST' ? {} : undefined;
+  return send({ baseURL: `${serverUrl}/sandbox`, method, url, params: query, data });
+}

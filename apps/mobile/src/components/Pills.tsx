@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { makeStyles, radius, size, space } from '../design';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface PillsProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string; lang?: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few short ones, in a track that wraps rather than hides any. */
+export function Pills<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: PillsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.pill, chosen && styles.chosen]}>
+              <Text variant="label" color={chosen ? 'onPrimary' : 'text'} lang={option.lang} center>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: size.touch / 2,
+    backgroundColor: colors.sunken,
+  },
+  target: { flexGrow: 1, maxWidth: '100%', padding: space.xs, borderRadius: radius.pill },
+  pill: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
+  chosen: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,25 @@
+// The part of the kit that loads with the first screen. Forms and pickers are in ./form.
+export { Amount } from './Amount';
+export { Badge } from './Badge';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Checkbox, ChoiceList, SwitchRow, type Choice } from './Choices';
+export { ConfirmDialog, Dialog } from './Dialog';
+export { EmptyState } from './EmptyState';
+export { Fact } from './Fact';
+export { FailureNotice, OfflineNotice } from './FailureNotice';
+export { FieldError } from './Field';
+export { Frame } from './Frame';
+export { Icon, IconSquare, type Glyph } from './Icon';
+export { AmountInput, Input, PasswordInput } from './Input';
+export { LanguageToggle } from './LanguageToggle';
+export { Loaded, Spinner } from './Loaded';
+export { Notice } from './Notice';
+export { Pills } from './Pills';
+export { Divider, Row, RowGroup } from './Row';
+export { Screen } from './Screen';
+export { Inline, Stack } from './Stack';
+export { SectionTitle, Text } from './Text';
+export { Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';
+export { usePullToRefresh } from './usePullToRefresh';

@@ -1,0 +1,1 @@
+export const buzz: (outcome: 'success' | 'error') => void = () => undefined;

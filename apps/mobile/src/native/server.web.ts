@@ -1,0 +1,2 @@
+/** The backend serves the web build itself. */
+export const serverUrl = window.location.origin;

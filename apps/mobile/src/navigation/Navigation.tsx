@@ -1,0 +1,51 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactElement } from 'react';
+import brand from '../../brand.json';
+import { useColors, useScheme } from '../design';
+import { WelcomeScreen } from '../features/welcome/WelcomeScreen';
+import { useSignedIn } from '../state/session';
+import { navigationRef } from './hooks';
+import { openLanding } from './landing';
+import { later } from './later';
+import { links } from './linking';
+import { pushedNames, type StackParams } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const documentTitle = {
+  formatter: (options?: { title?: string }) =>
+    [...new Set([options?.title ?? brand.name, brand.name])].join(' · '),
+};
+
+/** Being signed in picks the screens, so that no one can reach, or go back to, the other set. */
+export function Navigation(): ReactElement {
+  const access = useSignedIn() ? 'customer' : 'guest';
+  const colors = useColors();
+  const dark = useScheme() === 'dark';
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [dark, colors],
+  );
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={links[access]}
+      documentTitle={documentTitle}
+      onStateChange={openLanding}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {access === 'guest' ? (
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        ) : (
+          <Stack.Screen name="Tabs" component={Tabs} />
+        )}
+        {pushedNames(access).map((name) => (
+          <Stack.Screen key={name} name={name} component={later(name)} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

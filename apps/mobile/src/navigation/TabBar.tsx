@@ -1,0 +1,54 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { Icon, Text, Touchable } from '../components';
+import { makeStyles, radius, size, space } from '../design';
+import type { TabParams } from './routes';
+
+const glyphs = { Home: House, History: ReceiptText, Support: MessageCircle, More: Ellipsis };
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const active = index === state.index;
+          return (
+            <Touchable
+              key={route.key}
+              // iOS has no trait for a tab, and would not say that this can be tapped.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
+              aria-selected={active}
+              testID={`tab-${name}`}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, active && styles.activePill]}>
+                <Icon glyph={glyphs[name]} color={active ? 'primary' : 'muted'} size={22} />
+              </View>
+              <Text variant="tab" color={active ? 'primary' : 'muted'} maxFontSizeMultiplier={1.3}>
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  pill: { paddingHorizontal: space.lg + 2, paddingVertical: space.xs, borderRadius: radius.card },
+  activePill: { backgroundColor: colors.primaryTint },
+}));

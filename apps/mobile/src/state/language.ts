@@ -1,0 +1,49 @@
+import type { Language } from '@payday/contract/codes';
+import { languageOfTag } from '@payday/locales';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { i18n } from '../i18n';
+import { deviceLanguageTags, markPageLanguage } from '../native/locale';
+
+const CHOICE = 'payday.language';
+const UNSENT = 'payday.languageUnsent';
+
+interface LanguageState {
+  language: Language;
+  /** Chosen on this phone, and not yet saved in the account. */
+  unsent: boolean;
+}
+
+export const useLanguageStore = create<LanguageState>(() => ({ language: 'en', unsent: false }));
+
+export const useLanguage = (): Language => useLanguageStore((state) => state.language);
+
+function show(state: LanguageState): void {
+  if (i18n.language !== state.language) void i18n.changeLanguage(state.language);
+  markPageLanguage(state.language);
+  useLanguageStore.setState(state);
+}
+
+// If the device cannot save it, the choice still holds for now, and the account keeps it.
+function keep(state: LanguageState): void {
+  show(state);
+  AsyncStorage.multiSet([
+    [CHOICE, state.language],
+    [UNSENT, String(state.unsent)],
+  ]).catch(() => undefined);
+}
+
+/** The reader's own choice, which the account then follows. */
+export const chooseLanguage = (language: Language): void => keep({ language, unsent: true });
+
+/** The account's language, which this phone then follows. */
+export const adoptLanguage = (language: Language): void => keep({ language, unsent: false });
+
+/** The saved choice, or on a new install the first of the phone's languages that we have. */
+export async function restoreLanguage(): Promise<void> {
+  const [choice, unsent] = await Promise.all(
+    [CHOICE, UNSENT].map((key) => AsyncStorage.getItem(key).catch(() => null)),
+  );
+  const language = [choice, ...deviceLanguageTags()].map(languageOfTag).find(Boolean) ?? 'en';
+  show({ language, unsent: unsent === 'true' });
+}
