@@ -1,0 +1,33 @@
+const path = require('node:path');
+
+const folderOf = (name, entry) => path.resolve(require.resolve(name), entry);
+
+/** The same tests run once through the iOS code and once through the Android code. */
+function project(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!(.*/node_modules/)?(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$': `${folderOf('lucide-react-native', '../icons')}/$1.js`,
+      // Phones get this package's sources, which behave otherwise than its build.
+      '^react-native-render-html$': 'react-native-render-html/src',
+      '^axios$': require.resolve('axios'),
+    },
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: '<rootDir>/test/startServer.ts',
+  globalTeardown: '<rootDir>/test/stopServer.ts',
+  testTimeout: 60_000,
+  maxWorkers: 2,
+};
