@@ -76,6 +76,8 @@ export const Home = z.object({
   tier: Tier,
   /** The latest failure, while it leaves something uncovered and no payment has followed it. */
   failed_payment: Payment.nullable(),
+  /** A newer advance that is open too, as when a return has reopened an older one. */
+  later_loan: Loan.extend({ payments: z.array(Payment) }).nullable(),
   funding_methods: z.array(FundingMethod),
   /** From today to the first one after the due date. */
   paydays: z.array(Day),

@@ -34,8 +34,8 @@ export function createTranslator(language: Language): i18n {
     interpolation: { escapeValue: false },
   });
   for (const [name, format] of Object.entries(FORMATTERS)) {
-    translator.services.formatter?.add(name, (value: never, tag) =>
-      format(value, languageOfTag(tag) ?? 'en'),
+    translator.services.formatter?.add(name, (value: unknown, tag) =>
+      format(value as never, languageOfTag(tag) ?? 'en'),
     );
   }
   return translator;

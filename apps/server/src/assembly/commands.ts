@@ -1,0 +1,20 @@
+import type { StaffCommand } from '../cli/staff-command';
+import { applicationCommands } from '../features/applications/commands';
+import { bankCommands } from '../features/bank/commands';
+import { contentCommands } from '../features/content/commands';
+import { referralCommands } from '../features/referrals/commands';
+import { loanCommands } from '../features/staff/commands';
+import { stateCommands } from '../features/states/commands';
+import { supportCommands } from '../features/support/commands';
+import { tierCommands } from '../features/vip/commands';
+
+export const staffCommands: StaffCommand[] = [
+  ...loanCommands,
+  ...bankCommands,
+  ...supportCommands,
+  ...applicationCommands,
+  ...referralCommands,
+  ...stateCommands,
+  ...tierCommands,
+  ...contentCommands,
+];

@@ -1,0 +1,53 @@
+import type { z } from 'zod';
+import type { Context } from '../context';
+import type { Connection } from '../db/database';
+
+/** Stops a command with a message for staff, and exit code 1. */
+export class StaffError extends Error {}
+
+export interface StaffResult {
+  /** Printed with `--json`. */
+  data: unknown;
+  /** Printed otherwise. */
+  text: string;
+  /** Exit with code 1 all the same, as a check that found faults does. */
+  failed?: boolean;
+}
+
+export interface StaffCall<Input> {
+  ctx: Context;
+  input: Input;
+  /** A line for standard error, during long work. */
+  progress(line: string): void;
+  /** Records who acted and why, in the transaction of the change itself. */
+  record(tx: Connection, details: object, customerId?: string): Promise<void>;
+}
+
+export interface StaffCommand<Shape extends z.ZodRawShape = z.ZodRawShape> {
+  /** Its words after `payday`, such as `loan waive`. */
+  name: string;
+  summary: string;
+  /** What follows the name in the example of `--help`. */
+  example: string;
+  /**
+   * Each key is an option (`dryRun` is `--dry-run`), with its description as its help. Values
+   * arrive as text, except that a boolean is a flag.
+   */
+  input: Shape;
+  /** The keys that are arguments instead of options, in order. */
+  positional?: string[];
+  /** The keys that name a file or folder, and so are made absolute. */
+  paths?: string[];
+  /**
+   * For a command that changes something, and so calls `record`. A `decision` about a customer
+   * needs `--by` and `--reason`. For a `routine` they default to the system's user and "routine".
+   */
+  recorded?: 'decision' | 'routine';
+  run(call: StaffCall<z.output<z.ZodObject<Shape>>>): Promise<StaffResult>;
+}
+
+export function staffCommand<Shape extends z.ZodRawShape>(
+  command: StaffCommand<Shape>,
+): StaffCommand {
+  return command as unknown as StaffCommand;
+}

@@ -1,0 +1,58 @@
+import type { Connection } from '../../db/database';
+import { writeRows } from '../../db/json-rows';
+import { outbox } from '../../mail/tables';
+import { bankEntries } from '../bank/tables';
+import { customers } from '../customers/tables';
+import { dueDateChanges } from '../due-dates/tables';
+import { fundingMethods } from '../funding/tables';
+import { loans, transactions } from '../loans/tables';
+import { cardRefunds, payments } from '../payments/tables';
+import type { Account } from './account';
+import { attempts, wakeups } from './tables';
+
+type Row = Record<string, unknown>;
+
+const KEPT = [
+  [customers, (account: Account): Row[] => [account.customer]],
+  [fundingMethods, (account: Account): Row[] => account.methods],
+  [loans, (account: Account): Row[] => account.loans],
+  [payments, (account: Account): Row[] => account.payments],
+  [wakeups, (account: Account): Row[] => [account.wakeup]],
+] as const;
+
+const ADDED = [
+  [transactions, 'transactions'],
+  [dueDateChanges, 'dueDateChanges'],
+  [attempts, 'attempts'],
+  [bankEntries, 'bankEntries'],
+  [cardRefunds, 'cardRefunds'],
+  [outbox, 'mail'],
+] as const;
+
+/**
+ * Notes the accounts as they are now, and gives the function that saves what has changed since.
+ * Columns are compared by identity, so a JSON column must be replaced, not changed in place.
+ */
+export function trackChanges(accounts: Account[]): (tx: Connection) => Promise<void> {
+  const before = new Map<Row, Row>();
+  for (const [, rowsOf] of KEPT) {
+    for (const row of accounts.flatMap(rowsOf)) before.set(row, { ...row });
+  }
+  const hasChanged = (row: Row): boolean => {
+    const old = before.get(row);
+    for (const column in row) if (row[column] !== old?.[column]) return true;
+    return false;
+  };
+  return (tx) =>
+    writeRows(tx, [
+      ...KEPT.map(([table, rowsOf]) => ({
+        table,
+        rows: accounts.flatMap(rowsOf).filter(hasChanged),
+        upsert: true,
+      })),
+      ...ADDED.map(([table, list]) => ({
+        table,
+        rows: accounts.flatMap((account): object[] => account.added[list]),
+      })),
+    ]);
+}

@@ -1,0 +1,3 @@
+import type { Handlers } from '../../http/routes';
+
+export const authRoutes: Handlers = {};

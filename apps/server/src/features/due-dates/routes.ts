@@ -1,0 +1,32 @@
+import { wordError } from '@payday/locales';
+import { dateLimits, MAX_EXTENSIONS } from '@payday/rules';
+import type { Handlers } from '../../http/routes';
+import { found } from '../../refusal';
+import { currentLoan, payScheduleOf } from '../account/account';
+import { readAccount } from '../account/change';
+import { presentHome } from '../loans/present-home';
+import { changeDueDate } from './change-due-date';
+import { changeRefusal, optionsFor, presentOption } from './options';
+
+export const dueDateRoutes: Handlers = {
+  async 'GET /due-date-options'(call) {
+    const account = await readAccount(call.ctx, call.customerId);
+    const loan = currentLoan(account);
+    const code = changeRefusal(account, loan);
+    const movable = loan && !code;
+    return {
+      options: movable
+        ? optionsFor(account, loan).map((option) => presentOption(account, loan, option))
+        : [],
+      refusal: code && { code, message: wordError(call.t, code) },
+      limits: movable ? dateLimits(loan, payScheduleOf(account)) : [],
+      extensions_left: loan ? MAX_EXTENSIONS - loan.extensions_used : 0,
+      home: presentHome(call, account),
+    };
+  },
+  async 'POST /due-date-changes'(call) {
+    const { account, result } = await changeDueDate(call.ctx, call.customerId, call.key, call.body);
+    const home = presentHome(call, account);
+    return { change: result, loan: found(home.loan), home };
+  },
+};

@@ -1,0 +1,70 @@
+import type { BankAccountInput } from '@payday/contract';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context';
+import { Refusal } from '../../refusal';
+import type { Account } from '../account/account';
+import { queueBankEntry } from '../account/bank-queue';
+import type { MethodRow } from './tables';
+
+const MOST_METHODS = 20;
+
+type Details = Pick<
+  MethodRow,
+  'kind' | 'brand' | 'last4' | 'processor_ref' | 'routing_number' | 'status'
+>;
+
+/** The first method becomes the default. */
+function addMethod(account: Account, details: Details): MethodRow {
+  const kept = account.methods.filter((method) => method.status !== 'removed');
+  if (kept.length >= MOST_METHODS) throw new Refusal('too_many_methods');
+  const method: MethodRow = {
+    ...details,
+    id: randomUUID(),
+    customer_id: account.customer.id,
+    is_default: !kept.some((other) => other.is_default),
+    fault: null,
+    verifies_at: null,
+    authorized_at: account.now,
+  };
+  account.methods.push(method);
+  return method;
+}
+
+export function addCard(
+  account: Account,
+  card: { token: string; brand: string; last4: string },
+): MethodRow {
+  const { token, ...shown } = card;
+  return addMethod(account, {
+    ...shown,
+    kind: 'card',
+    processor_ref: token,
+    routing_number: null,
+    status: 'active',
+  });
+}
+
+/** Gives the method that the customer already has for this account, if any, in whatever state. */
+export function addBankAccount(ctx: Context, account: Account, input: BankAccountInput): MethodRow {
+  const known = account.methods.find(
+    (method) =>
+      method.status !== 'removed' &&
+      method.routing_number === input.routing_number &&
+      method.brand === input.account_type &&
+      ctx.vault.open('account_number', method.processor_ref) === input.account_number,
+  );
+  if (known) return known;
+  const method = addMethod(account, {
+    kind: 'bank',
+    brand: input.account_type,
+    last4: input.account_number.slice(-4),
+    processor_ref: ctx.vault.seal('account_number', input.account_number),
+    routing_number: input.routing_number,
+    // The simulated bank verifies at once.
+    status: ctx.settings.demo ? 'active' : 'verifying',
+  });
+  if (method.status === 'verifying') {
+    queueBankEntry(account, { kind: 'test', funding_method_id: method.id, amount_cents: 0 });
+  }
+  return method;
+}

@@ -1,0 +1,36 @@
+import { METHOD_FAULTS, METHOD_KINDS, METHOD_STATUSES } from '@payday/contract';
+import { sql } from 'drizzle-orm';
+import { boolean, char, check, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant, primaryId, sequence } from '../../db/columns';
+import { customerId } from '../customers/tables';
+
+export const methodKind = pgEnum('method_kind', METHOD_KINDS);
+export const methodStatus = pgEnum('method_status', METHOD_STATUSES);
+export const methodFault = pgEnum('method_fault', METHOD_FAULTS);
+
+export const fundingMethods = pgTable(
+  'funding_methods',
+  {
+    id: primaryId(),
+    seq: sequence(),
+    customer_id: customerId(),
+    kind: methodKind().notNull(),
+    /** A card's network, or `checking` or `savings`. The label is worded from it when read. */
+    brand: text().notNull(),
+    last4: char({ length: 4 }).notNull(),
+    /** The processor's token for a card; the sealed account number for a bank account. */
+    processor_ref: text().notNull(),
+    routing_number: char({ length: 9 }),
+    is_default: boolean().notNull(),
+    status: methodStatus().notNull(),
+    fault: methodFault(),
+    /** When its test entry will have gone three business days without a return. */
+    verifies_at: instant(),
+    authorized_at: instant().notNull(),
+  },
+  (table) => [
+    index().on(table.customer_id),
+    check('bank_has_routing', sql`(kind = 'bank') = (routing_number is not null)`),
+  ],
+);
+export type MethodRow = Omit<typeof fundingMethods.$inferSelect, 'seq'>;

@@ -1,0 +1,10 @@
+import { sendLetter, type Account } from '../account/account';
+import { cancelUnsent } from '../account/withdrawals';
+import type { LoanRow } from './tables';
+
+/** The bank returned the advance, so the customer never got the money. Staff must deal with it. */
+export function holdLoan(account: Account, loan: LoanRow): void {
+  loan.on_hold = true;
+  sendLetter(account, { kind: 'advance_returned' });
+  cancelUnsent(account, 'on_hold', (payment) => payment.loan_id === loan.id);
+}

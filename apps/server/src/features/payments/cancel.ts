@@ -1,0 +1,13 @@
+import { Refusal } from '../../refusal';
+import { byId, type Account } from '../account/account';
+import { canCancel, cancelWithNotice } from '../account/withdrawals';
+import type { PaymentRow } from './tables';
+
+/** Cancelling twice is harmless, so a lost answer can be retried. */
+export function cancelPayment(account: Account, paymentId: string): PaymentRow {
+  const payment = byId(account.payments, paymentId);
+  if (payment.status === 'cancelled') return payment;
+  if (!canCancel(account, payment)) throw new Refusal('cancel_too_late');
+  cancelWithNotice(account, payment, 'customer');
+  return payment;
+}

@@ -1,0 +1,77 @@
+import { returnMeaning, tierAfterReturn, type Cents } from '@payday/rules';
+import { byId, coverage, sendLetter, tierOf, todayOf, type Account } from '../account/account';
+import { post, postFee } from '../account/ledger';
+import { standingOf } from '../account/standing';
+import { debitFacts } from '../account/withdrawals';
+import { restartGraceDays } from '../loans/lateness';
+import type { LoanRow } from '../loans/tables';
+import { accept } from './authorize';
+import { failMethod, noteFailure, noteSuccess } from './funds-streak';
+import { refundOverpayment } from './refund';
+import type { PaymentRow } from './tables';
+
+function postingOf({ id, last4, reference_no, scheduled_for }: PaymentRow) {
+  const values = { last4, reference_no, paid_on: scheduled_for };
+  return { type: 'payment', values, sourceId: id } as const;
+}
+
+export function succeed(account: Account, payment: PaymentRow): void {
+  const loan = byId(account.loans, payment.loan_id);
+  payment.status = 'succeeded';
+  accept(account, payment);
+  const memo = `${payment.kind}_payment` as const;
+  post(account, loan, { ...postingOf(payment), amount: -payment.amount_cents, memo });
+  payment.counted_on_time = payment.scheduled_for <= loan.due_date;
+  if (payment.counted_on_time) account.customer.on_time_payments += 1;
+  noteSuccess(account, payment);
+  refundOverpayment(account, loan);
+  const standing = standingOf(account, loan);
+  sendLetter(account, { kind: 'receipt', debit: debitFacts(payment), standing });
+}
+
+function undoSuccess(account: Account, loan: LoanRow, payment: PaymentRow, code: string): void {
+  const posting = postingOf(payment);
+  post(account, loan, {
+    ...posting,
+    amount: payment.amount_cents,
+    memo: 'payment_returned',
+    values: { ...posting.values, failure_code: code },
+  });
+  if (!payment.counted_on_time) return;
+  const { customer, tiers } = account;
+  payment.counted_on_time = false;
+  customer.on_time_payments -= 1;
+  customer.vip_tier_id = tierAfterReturn(tiers, tierOf(account), customer.on_time_payments).id;
+}
+
+/** What a bank's return means beyond the failure itself. Gives the fee that it cost. */
+function heedReturn(account: Account, loan: LoanRow, payment: PaymentRow, code: string): Cents {
+  const meaning = returnMeaning(code);
+  if (meaning === 'unusable' || meaning === 'not_authorized') {
+    failMethod(account, payment.funding_method_id, meaning);
+  }
+  if (meaning !== 'lack_of_funds' || loan.returned_fee_posted || loan.on_hold) return 0;
+  loan.returned_fee_posted = true;
+  return postFee(account, loan, 'returned_fee', loan.returned_fee_cents);
+}
+
+/** For a card's decline and a bank's return alike. A payment that has failed already stays as it is. */
+export function fail(account: Account, payment: PaymentRow, code: string): void {
+  if (payment.status !== 'processing' && payment.status !== 'succeeded') return;
+  const loan = byId(account.loans, payment.loan_id);
+  // A card declined on the spot never covered anything, and so buys no new grace days.
+  const covered = payment.accepted && coverage(account, loan).uncovered_cents === 0;
+  if (covered && todayOf(account, loan) > loan.due_date) restartGraceDays(account, loan);
+  if (payment.status === 'succeeded') undoSuccess(account, loan, payment, code);
+  payment.status = 'failed';
+  payment.failure_code = code;
+  account.customer.failed_payment_id = payment.id;
+  sendLetter(account, {
+    kind: 'failed',
+    debit: debitFacts(payment),
+    failure_code: code,
+    returned_fee: payment.kind === 'bank' ? heedReturn(account, loan, payment, code) : 0,
+    stopped: noteFailure(account, payment, code),
+    standing: standingOf(account, loan),
+  });
+}

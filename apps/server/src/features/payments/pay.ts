@@ -1,0 +1,69 @@
+import type { PaymentInput } from '@payday/contract';
+import type { Translate } from '@payday/locales';
+import type { Context } from '../../context';
+import { byId, isCharging, type Account } from '../account/account';
+import { earlierResult, useKey } from '../account/attempts';
+import { changeAccount } from '../account/change';
+import { authorizePayment } from './authorize';
+import { askProcessor, chargeOf, recordCharge } from './card-charges';
+import type { PaymentRow } from './tables';
+
+export interface Paid {
+  account: Account;
+  payment: PaymentRow;
+}
+
+/** Sees a card paid today through to its outcome. A repeat thereby waits for the first request. */
+async function finish(ctx: Context, account: Account, payment: PaymentRow): Promise<Paid> {
+  if (!isCharging(payment) || payment.accepted) return { account, payment };
+  const result = await askProcessor(ctx, chargeOf(account, payment, account.attempt !== null));
+  const after = await changeAccount(
+    ctx,
+    payment.customer_id,
+    (locked) => recordCharge(locked, payment.id, result),
+    { paymentId: payment.id },
+  );
+  return { account: after.account, payment: byId(after.account.payments, payment.id) };
+}
+
+export async function pay(
+  ctx: Context,
+  customerId: string,
+  key: string,
+  input: PaymentInput,
+  t: Translate,
+): Promise<Paid> {
+  const request = `pay ${input.amount_cents} ${input.funding_method_id} ${input.scheduled_for ?? ''}`;
+  const { account, result } = await changeAccount(
+    ctx,
+    customerId,
+    (locked) => {
+      const earlier = earlierResult(locked, request);
+      if (earlier) return byId(locked.payments, earlier);
+      const payment = authorizePayment(ctx, locked, input, t);
+      useKey(locked, key, request, payment.id);
+      return payment;
+    },
+    { key },
+  );
+  return finish(ctx, account, result);
+}
+
+/**
+ * Finds out what became of a key. An unused one is spent, so that a request still on its way
+ * cannot pay after the customer was told that nothing was paid.
+ */
+export async function closeAttempt(
+  ctx: Context,
+  customerId: string,
+  key: string,
+): Promise<{ account: Account; payment: PaymentRow | null }> {
+  const { account } = await changeAccount(
+    ctx,
+    customerId,
+    (locked) => locked.attempt ?? useKey(locked, key, 'closed', null),
+    { key },
+  );
+  const payment = account.payments.find(({ id }) => id === account.attempt?.result_id);
+  return payment ? finish(ctx, account, payment) : { account, payment: null };
+}

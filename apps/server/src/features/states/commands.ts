@@ -1,0 +1,3 @@
+import type { StaffCommand } from '../../cli/staff-command';
+
+export const stateCommands: StaffCommand[] = [];

@@ -1,0 +1,5 @@
+import type { Writers } from '../draft';
+
+export type AccountLetter = never;
+
+export const accountWriters: Writers<AccountLetter> = {};

@@ -1,0 +1,98 @@
+import { wordFailure, wordMethodInSentence, type MaskedMethod } from '@payday/locales';
+import type { Cents, Day } from '@payday/rules';
+import type { WallTime } from '@payday/rules/zones';
+import type { Desk, Writers } from '../draft';
+import { wordStanding, type Standing } from './standing';
+
+export interface DebitFacts {
+  amount: Cents;
+  date: Day;
+  reference: string;
+  method: MaskedMethod;
+}
+
+export type CancelCause = 'customer' | 'not_needed' | 'lack_of_funds' | 'method' | 'on_hold';
+
+export type PaymentLetter =
+  | { kind: 'withdrawal'; debit: DebitFacts; changed: boolean; cancel_until: WallTime | null }
+  | { kind: 'cancelled'; debit: DebitFacts; cause: CancelCause }
+  | { kind: 'receipt'; debit: DebitFacts; standing: Standing }
+  | {
+      kind: 'failed';
+      debit: DebitFacts;
+      failure_code: string;
+      returned_fee: Cents;
+      /** It was the second for lack of funds, so nothing more is taken. */
+      stopped: boolean;
+      standing: Standing;
+    }
+  | { kind: 'refund'; debit: DebitFacts; amount: Cents; standing: Standing };
+
+const valuesOf = (debit: DebitFacts, { t, settings }: Desk) => ({
+  ...debit,
+  method: wordMethodInSentence(t, debit.method),
+  lender: settings.lender.name,
+});
+
+export const paymentWriters: Writers<PaymentLetter> = {
+  withdrawal({ debit, changed, cancel_until: until }, desk) {
+    const { t } = desk;
+    const values = valuesOf(debit, desk);
+    return {
+      subject: t(`mail.withdrawal.${changed ? 'subject_changed' : 'subject'}`, values),
+      paragraphs: [
+        changed && t('mail.withdrawal.changed'),
+        t(`mail.withdrawal.${debit.method.kind}`, values),
+        until ? t('mail.withdrawal.cancel', { ...until }) : t('mail.withdrawal.no_cancel'),
+        t('mail.reference', values),
+      ],
+    };
+  },
+  cancelled({ debit, cause }, desk) {
+    const { t } = desk;
+    const values = valuesOf(debit, desk);
+    return {
+      subject: t('mail.cancelled.subject', values),
+      paragraphs: [
+        t('mail.cancelled.body', values),
+        t(`mail.cancelled.cause.${cause}`),
+        t('mail.reference', values),
+      ],
+    };
+  },
+  receipt({ debit, standing }, desk) {
+    const { t } = desk;
+    const values = valuesOf(debit, desk);
+    return {
+      subject: t('mail.receipt.subject', values),
+      paragraphs: [
+        t('mail.receipt.body', values),
+        t('mail.reference', values),
+        ...wordStanding(t, standing),
+      ],
+    };
+  },
+  failed(letter, desk) {
+    const { t } = desk;
+    const values = valuesOf(letter.debit, desk);
+    return {
+      subject: t('mail.failed.subject', values),
+      paragraphs: [
+        t('mail.failed.body', values),
+        wordFailure(t, letter.failure_code),
+        letter.returned_fee > 0 && t('mail.failed.fee', { fee: letter.returned_fee }),
+        letter.stopped && t('mail.failed.stopped'),
+        ...wordStanding(t, letter.standing),
+        t('mail.reference', values),
+      ],
+    };
+  },
+  refund({ debit, amount, standing }, desk) {
+    const { t } = desk;
+    const values = { ...valuesOf(debit, desk), amount };
+    return {
+      subject: t('mail.refund.subject', values),
+      paragraphs: [t('mail.refund.body', values), ...wordStanding(t, standing)],
+    };
+  },
+};

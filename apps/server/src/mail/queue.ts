@@ -1,0 +1,37 @@
+import type { Language } from '@payday/contract';
+import type { Instant } from '@payday/rules/zones';
+import { randomUUID } from 'node:crypto';
+import type { Connection } from '../db/database';
+import type { Letter } from './letter';
+import { outbox, type OutboxRow } from './tables';
+
+export interface Addressee {
+  email: string;
+  language: Language;
+  first_name?: string | null;
+}
+
+export function envelope(
+  to: Addressee,
+  letter: Letter,
+  now: Instant,
+  expiresAt: Instant | null = null,
+): OutboxRow {
+  return {
+    id: randomUUID(),
+    recipient: to.email,
+    name: to.first_name ?? null,
+    language: to.language,
+    letter,
+    created_at: now,
+    expires_at: expiresAt,
+    next_try_at: now,
+    tries: 0,
+    sent_at: null,
+  };
+}
+
+/** For mail that is not about a locked account, such as a code. */
+export async function queueMail(tx: Connection, mail: OutboxRow): Promise<void> {
+  await tx.orm.insert(outbox).values(mail);
+}

@@ -1,0 +1,28 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { TestProject } from 'vitest/node';
+import { startPglite } from '../db/embedded';
+import { startCluster } from './postgres-cluster';
+
+declare module 'vitest' {
+  interface ProvidedContext {
+    /** Exactly one is set: a PostgreSQL server, or a snapshot that PGlite starts from quickly. */
+    engine: { url: string; snapshot?: never } | { snapshot: string; url?: never };
+  }
+}
+
+export default async function setUp(project: TestProject): Promise<() => unknown> {
+  if (project.name !== 'pglite') {
+    const cluster = await startCluster(['fsync=off', 'max_connections=200']);
+    project.provide('engine', { url: cluster.url });
+    return () => cluster.remove();
+  }
+  const folder = await mkdtemp(join(tmpdir(), 'payday-snapshot-'));
+  const snapshot = join(folder, 'migrated.tar');
+  const client = await startPglite({});
+  await writeFile(snapshot, (await client.dumpDataDir('none')).stream());
+  await client.close();
+  project.provide('engine', { snapshot });
+  return () => rm(folder, { recursive: true });
+}

@@ -1,0 +1,38 @@
+import { defineConfig } from 'vitest/config';
+import { postgresBinDir } from './apps/server/src/testing/postgres-cluster.ts';
+
+const server = (name: string, include: string, exclude: string[] = []) => ({
+  test: {
+    name,
+    include: [include],
+    exclude,
+    globalSetup: 'apps/server/src/testing/global-setup.ts',
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+  },
+});
+
+const SERVER_TESTS = 'apps/server/src/**/*.test.ts';
+const UNIT_TESTS = 'apps/server/src/**/*.unit.test.ts';
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['packages/*/src/**/*.test.ts', UNIT_TESTS],
+          testTimeout: 60_000,
+        },
+      },
+      server('pglite', SERVER_TESTS, [UNIT_TESTS]),
+      ...(postgresBinDir()
+        ? [
+            server('postgres', SERVER_TESTS, [UNIT_TESTS]),
+            // Real processes of the built command.
+            server('system', 'apps/server/system/**/*.test.ts'),
+          ]
+        : []),
+    ],
+  },
+});
