@@ -1,0 +1,127 @@
+// What only staff can do to a loan. Each needs an account that was loaded whole.
+import { FEE_KINDS, type FeeKind } from '@payday/contract';
+import { addDays, daysBetween, formatCents, sumCents, type Cents, type Day } from '@payday/rules';
+import { dayAt } from '@payday/rules/zones';
+import { eq } from 'drizzle-orm';
+import { StaffError } from '../../cli/staff-command';
+import type { Connection } from '../../db/database';
+import {
+  byId,
+  coverage,
+  openPayments,
+  sendLetter,
+  todayOf,
+  type Account,
+} from '../account/account';
+import { post } from '../account/ledger';
+import { standingOf } from '../account/standing';
+import { restartGraceDays } from '../loans/lateness';
+import { sendAdvance } from '../loans/open-loan';
+import { transactions, type LoanRow, type TransactionRow } from '../loans/tables';
+import { refundable, refundOverpayment, refundPayment } from '../payments/refund';
+
+export const ledgerOf = (db: Connection, customerId: string): Promise<TransactionRow[]> =>
+  db.orm
+    .select()
+    .from(transactions)
+    .where(eq(transactions.customer_id, customerId))
+    .orderBy(transactions.seq);
+
+/** The fees that still stand, newest first, each with what was charged after its discount. */
+function standingFees(
+  ledger: TransactionRow[],
+  loan: LoanRow,
+): (TransactionRow & { charged: Cents })[] {
+  return ledger
+    .filter((row) => row.loan_id === loan.id && FEE_KINDS.some((kind) => kind === row.memo_code))
+    .map((fee) => ({
+      ...fee,
+      charged: fee.amount_cents + sumCents(ledger.filter((row) => row.source_id === fee.id)),
+    }))
+    .filter((fee) => fee.charged > 0)
+    .reverse();
+}
+
+function undoFee(account: Account, loan: LoanRow, fee: { id: string; charged: Cents }): void {
+  post(account, loan, { type: 'fee', amount: -fee.charged, memo: 'fee_waived', sourceId: fee.id });
+}
+
+/** Waives the latest fee of a kind. Gives the amount. */
+export function waiveFee(
+  account: Account,
+  loan: LoanRow,
+  ledger: TransactionRow[],
+  kind: FeeKind,
+): Cents {
+  const fee = standingFees(ledger, loan).find((row) => row.memo_code === kind);
+  if (!fee) throw new StaffError(`This loan has no ${kind.replace('_', ' ')} left to waive.`);
+  undoFee(account, loan, fee);
+  refundOverpayment(account, loan);
+  sendLetter(account, {
+    kind: 'fee_waived',
+    fee: fee.charged,
+    standing: standingOf(account, loan),
+  });
+  return fee.charged;
+}
+
+/** The money is owed again, with fresh grace days. Gives the amount. */
+export function refundByReference(account: Account, reference: string, wanted?: Cents): Cents {
+  const plain = (text: string): string => text.replace(/\W/g, '').toUpperCase();
+  const payment = account.payments.find((row) => plain(row.reference_no) === plain(reference));
+  if (!payment) throw new StaffError('This customer has no payment with that reference number.');
+  const most = refundable(payment);
+  const amount = wanted ?? most;
+  if (amount <= 0 || amount > most) {
+    throw new StaffError(
+      `This payment is ${payment.status}, with ${formatCents(most)} that can be refunded.`,
+    );
+  }
+  const loan = byId(account.loans, payment.loan_id);
+  if (coverage(account, loan).uncovered_cents === 0) restartGraceDays(account, loan);
+  refundPayment(account, payment, amount);
+  return amount;
+}
+
+export function chargeOff(account: Account, loan: LoanRow): void {
+  if (loan.status !== 'past_due') {
+    throw new StaffError(`Only a past-due loan can be charged off. This one is ${loan.status}.`);
+  }
+  if (openPayments(account, loan).length > 0)
+    throw new StaffError('A payment is still on its way.');
+  loan.status = 'charged_off';
+}
+
+function release(loan: LoanRow): void {
+  if (!loan.on_hold) throw new StaffError("This loan's advance was not returned.");
+  loan.on_hold = false;
+}
+
+/** The customer gets the same number of days as first agreed, counted from today. Gives the due date. */
+export function resendAdvance(account: Account, loan: LoanRow): Day {
+  release(loan);
+  const method = account.methods.findLast(
+    ({ kind, status }) => kind === 'bank' && (status === 'active' || status === 'verifying'),
+  );
+  if (!method) throw new StaffError('The customer must first add a bank account that works.');
+  const delay = daysBetween(dayAt(loan.opened_at, loan.zone), todayOf(account, loan));
+  Object.assign(loan, {
+    opened_at: account.now,
+    due_date: addDays(loan.due_date, delay),
+    original_due_date: addDays(loan.original_due_date, delay),
+    term_ends_on: loan.term_ends_on && addDays(loan.term_ends_on, delay),
+    date_changes: loan.date_changes + 1,
+  });
+  sendAdvance(account, loan, method.id);
+  sendLetter(account, { kind: 'advance_resent', standing: standingOf(account, loan) });
+  return loan.due_date;
+}
+
+/** Undoes a loan whose advance never arrived, and refunds whatever was paid on it. */
+export function voidLoan(account: Account, loan: LoanRow, ledger: TransactionRow[]): void {
+  release(loan);
+  for (const fee of standingFees(ledger, loan)) undoFee(account, loan, fee);
+  post(account, loan, { type: 'advance', amount: -loan.principal_cents, memo: 'advance_voided' });
+  sendLetter(account, { kind: 'advance_voided' });
+  refundOverpayment(account, loan);
+}
