@@ -1,4 +1,5 @@
 CREATE TYPE "public"."bank_entry_kind" AS ENUM('debit', 'advance', 'refund', 'test');--> statement-breakpoint
+CREATE TYPE "public"."post_format" AS ENUM('md', 'html');--> statement-breakpoint
 CREATE TYPE "public"."income_source" AS ENUM('job', 'benefits');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'es');--> statement-breakpoint
 CREATE TYPE "public"."pay_frequency" AS ENUM('weekly', 'biweekly', 'semimonthly', 'monthly');--> statement-breakpoint
@@ -8,6 +9,7 @@ CREATE TYPE "public"."method_status" AS ENUM('active', 'verifying', 'failed', 'r
 CREATE TYPE "public"."loan_status" AS ENUM('active', 'paid_off', 'past_due', 'charged_off');--> statement-breakpoint
 CREATE TYPE "public"."transaction_type" AS ENUM('advance', 'payment', 'fee', 'extension', 'discount', 'refund');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('scheduled', 'processing', 'succeeded', 'failed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."support_status" AS ENUM('open', 'answered');--> statement-breakpoint
 CREATE TABLE "staff_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "staff_actions_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -53,6 +55,35 @@ CREATE TABLE "bank_entries" (
 	"created_at" timestamp with time zone NOT NULL,
 	"effective_date" date,
 	"trace" char(15)
+);
+--> statement-breakpoint
+CREATE TABLE "blog_covers" (
+	"name" text PRIMARY KEY NOT NULL,
+	"picture" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blog_posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"language" "language" NOT NULL,
+	"title" text NOT NULL,
+	"summary" text NOT NULL,
+	"source" text NOT NULL,
+	"format" "post_format" NOT NULL,
+	"body_html" text NOT NULL,
+	"cover" text,
+	"published_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "blog_posts_key_language_unique" UNIQUE("key","language")
+);
+--> statement-breakpoint
+CREATE TABLE "faq_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"language" "language" NOT NULL,
+	"question" text NOT NULL,
+	"answer" text NOT NULL,
+	"sort" integer NOT NULL,
+	CONSTRAINT "faq_items_key_language_unique" UNIQUE("key","language")
 );
 --> statement-breakpoint
 CREATE TABLE "auth_users" (
@@ -219,6 +250,19 @@ CREATE TABLE "state_terms" (
 	CONSTRAINT "term_in_order" CHECK (shortest_term_days between 1 and longest_term_days)
 );
 --> statement-breakpoint
+CREATE TABLE "support_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "support_messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"customer_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"wants_spanish" boolean NOT NULL,
+	"hardship" boolean NOT NULL,
+	"status" "support_status" DEFAULT 'open' NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"reply" text,
+	"answered_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "vip_tiers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -258,6 +302,7 @@ CREATE TABLE "rate_windows" (
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_funding_method_id_funding_methods_id_fk" FOREIGN KEY ("funding_method_id") REFERENCES "public"."funding_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blog_posts" ADD CONSTRAINT "blog_posts_cover_blog_covers_name_fk" FOREIGN KEY ("cover") REFERENCES "public"."blog_covers"("name") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_auth_user_id_auth_users_id_fk" FOREIGN KEY ("auth_user_id") REFERENCES "public"."auth_users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_vip_tier_id_vip_tiers_id_fk" FOREIGN KEY ("vip_tier_id") REFERENCES "public"."vip_tiers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "due_date_changes" ADD CONSTRAINT "due_date_changes_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -267,6 +312,7 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_loan_id_loans_id_fk" FOR
 ALTER TABLE "card_refunds" ADD CONSTRAINT "card_refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_funding_method_id_funding_methods_id_fk" FOREIGN KEY ("funding_method_id") REFERENCES "public"."funding_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "staff_actions_customer_id_index" ON "staff_actions" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "wakeups_work" ON "wakeups" USING btree ("work_at","id") WHERE work_at is not null;--> statement-breakpoint
 CREATE INDEX "wakeups_export" ON "wakeups" USING btree ("export_at","id") WHERE export_at is not null;--> statement-breakpoint
@@ -280,5 +326,7 @@ CREATE INDEX "transactions_customer_id_seq_index" ON "transactions" USING btree 
 CREATE INDEX "card_refunds_unsent" ON "card_refunds" USING btree ("created_at") WHERE sent_at is null;--> statement-breakpoint
 CREATE INDEX "payments_customer_id_seq_index" ON "payments" USING btree ("customer_id","seq");--> statement-breakpoint
 CREATE INDEX "payments_open" ON "payments" USING btree ("customer_id") WHERE status in ('scheduled', 'processing');--> statement-breakpoint
+CREATE INDEX "support_messages_customer_id_seq_index" ON "support_messages" USING btree ("customer_id","seq");--> statement-breakpoint
+CREATE INDEX "support_messages_open" ON "support_messages" USING btree ("seq") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "outbox_waiting" ON "outbox" USING btree ("next_try_at","seq") WHERE next_try_at is not null;--> statement-breakpoint
 CREATE INDEX "rate_windows_ends_at_index" ON "rate_windows" USING btree ("ends_at");
