@@ -4,6 +4,7 @@ import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { AppState } from 'react-native';
 import { device as mockDevice, resetDevice } from './device';
+import { notificationsModule as mockNotifications, resetCentre } from './notifications';
 
 // Real requests, through Node in place of the phone's network stack.
 axios.defaults.adapter = 'http';
@@ -34,6 +35,8 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+jest.mock('expo-notifications', () => mockNotifications);
 
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: mockDevice.languageTag }],
@@ -96,5 +99,6 @@ console.error = (...parts: unknown[]) => {
 beforeEach(async () => {
   jest.clearAllMocks();
   resetDevice();
+  resetCentre();
   await AsyncStorage.clear();
 });

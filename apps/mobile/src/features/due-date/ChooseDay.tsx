@@ -1,0 +1,81 @@
+import type { DueDateOption } from '@payday/contract';
+import { costOf } from '@payday/rules';
+import Banknote from 'lucide-react-native/icons/banknote';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Badge, Row, RowGroup, SectionTitle, Stack, Text, type Glyph } from '../../components';
+import { typeScale } from '../../design';
+import { goHome } from '../payments/HelpButtons';
+import { useDayName } from '../payments/useDayName';
+import { Calendar, type DaysProps } from './Calendar';
+import { lastFreeExtension, paydayOption, wordCost, wordLimit } from './offer';
+
+/** The height of a line of body text above which seven days no longer fit side by side. */
+const TALLEST_LINE = 29;
+
+export function ChooseDay({ offer, onChoose }: DaysProps): ReactElement {
+  const { t } = useTranslation();
+  const dayName = useDayName();
+  // A phone reports its text size. A browser does not, so there a line of it is measured.
+  const { fontScale } = useWindowDimensions();
+  const [line, setLine] = useState(0);
+  const largeText = line * fontScale > TALLEST_LINE;
+
+  const { loan, paydays } = offer.home;
+  const payday = paydayOption(offer);
+  const needsFreeWay = !payday || costOf(payday) > 0;
+  const free = needsFreeWay ? lastFreeExtension(offer) : undefined;
+
+  const rowOf = (option: DueDateOption, caption?: string, icon?: Glyph): ReactElement => (
+    <Row
+      key={option.date}
+      icon={largeText ? undefined : icon}
+      title={dayName(option.date)}
+      caption={caption}
+      trailing={<Badge tone={costOf(option) ? 'neutral' : 'primary'} label={wordCost(t, option)} />}
+      onPress={() => onChoose(option.date)}
+    />
+  );
+
+  return (
+    <>
+      <Stack gap="xs">
+        <SectionTitle>{t('dueDate.current', { date: loan.due_date })}</SectionTitle>
+        <Text color="muted">{t('dueDate.intro', { count: offer.extensions_left })}</Text>
+        <View
+          style={{ position: 'absolute', height: typeScale.body.lineHeight, width: 1 }}
+          onLayout={({ nativeEvent }) => setLine(nativeEvent.layout.height)}
+        />
+      </Stack>
+      {(free || payday) && (
+        <RowGroup>
+          {free && rowOf(free, t('dueDate.lastFreeDay'), CalendarCheck)}
+          {needsFreeWay && !free && (
+            <Row
+              icon={largeText ? undefined : CalendarCheck}
+              title={dayName(loan.due_date)}
+              caption={t('dueDate.keep')}
+              trailing={<Badge label={t('dueDate.free')} />}
+              onPress={goHome}
+            />
+          )}
+          {payday && rowOf(payday, t('dueDate.nextPayday'), Banknote)}
+        </RowGroup>
+      )}
+      {largeText ? (
+        <>
+          <RowGroup>
+            {offer.options.map((option) =>
+              rowOf(option, paydays.includes(option.date) ? t('home.timeline.payday') : undefined),
+            )}
+          </RowGroup>
+          <Text color="muted">{wordLimit(t, offer)}</Text>
+        </>
+      ) : (
+        <Calendar offer={offer} onChoose={onChoose} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import type { Home, Payment } from '@payday/contract';
+import { wordFailure, wordMethod } from '@payday/locales';
+import { formatCents } from '@payday/rules';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHome, useRead } from '../../api/queries';
+import {
+  Amount,
+  Button,
+  Card,
+  Divider,
+  EmptyState,
+  Fact,
+  IconSquare,
+  Loaded,
+  Notice,
+  Screen,
+  Stack,
+  Text,
+  useAnnouncement,
+} from '../../components';
+import { space } from '../../design';
+import { useNav, useParams } from '../../navigation/hooks';
+import { ReminderOffer } from '../reminders/ReminderOffer';
+import { useAttempt } from './attempt';
+import { wordProgress } from './effects';
+import { goHome } from './HelpButtons';
+import { isLate, isOwing } from './standing';
+import { statusLook } from './statusLook';
+import { useDayName } from './useDayName';
+import { usePaymentState } from './usePayment';
+
+export function ReceiptScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useParams<'Receipt'>();
+  const home = useHome();
+  const justMade = useAttempt((state) => state.lastMade);
+  const settled = justMade?.id === id && justMade?.status === 'succeeded';
+  const all = useRead('GET /payments', { enabled: !settled });
+  const payment = [...(home.data?.payments ?? []), ...(all.data?.payments ?? []), justMade].find(
+    (each) => each && each.id === id,
+  );
+  return (
+    <Screen
+      title={t('receipt.title')}
+      footer={<Button label={t('receipt.done')} onPress={goHome} />}
+    >
+      {payment ? (
+        <Loaded query={home}>{(data) => <Receipt payment={payment} home={data} />}</Loaded>
+      ) : (
+        <Loaded query={all}>
+          {() => (
+            <EmptyState
+              icon={SearchX}
+              tone="neutral"
+              title={t('receipt.missingTitle')}
+              message={t('receipt.missing')}
+            />
+          )}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}
+
+function Receipt({ payment, home }: { payment: Payment; home: Home }): ReactElement {
+  const { t } = useTranslation();
+  const dayName = useDayName();
+  const { status, failure_code: failure } = payment;
+  const headline = t(`receipt.headline.${status}`);
+  const note = failure ? wordFailure(t, failure) : wordProgress(t, payment);
+  useAnnouncement(`${headline}\n${formatCents(payment.amount_cents)}`);
+  return (
+    <>
+      <Card>
+        <Stack role="status" gap="sm" style={{ alignItems: 'center', paddingVertical: space.sm }}>
+          <IconSquare {...statusLook[status]} large />
+          <Text variant="section" heading={2} center>
+            {headline}
+          </Text>
+          <Amount variant="amount" cents={payment.amount_cents} />
+          {note ? (
+            <Text color="muted" center>
+              {note}
+            </Text>
+          ) : null}
+        </Stack>
+        <Divider />
+        <Fact label={t('receipt.statusLabel')} value={t(`receipt.status.${status}`)} />
+        <Fact label={t('history.reference')} value={payment.reference_no} />
+        <Fact label={t('receipt.from')} value={wordMethod(t, payment.method)} />
+        <Fact label={t('history.postedOn')} value={dayName(payment.scheduled_for)} />
+        <Divider />
+        <Fact label={t('receipt.balance')} cents={home.loan?.balance_cents ?? 0} total />
+      </Card>
+      <WhatIsLeft home={home} />
+      <ReminderOffer home={home} />
+    </>
+  );
+}
+
+function WhatIsLeft({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { clear } = usePaymentState();
+  if (!isOwing(home)) return <Notice kind="success" message={t('home.paidOff')} />;
+  const values = { amount: home.outlook.uncovered_cents, date: home.loan.due_date };
+  if (values.amount === 0) return <Notice message={t('home.outlook.coveredTitle')} />;
+  return (
+    <Notice
+      kind="warning"
+      message={t(isLate(home) ? 'receipt.stillLate' : 'receipt.stillDue', values)}
+    >
+      {clear && home.today < values.date && (
+        <Button
+          variant="text"
+          label={t('receipt.scheduleRest')}
+          onPress={() => nav.replace('Pay', { scheduled_for: values.date })}
+          needsConnection
+        />
+      )}
+    </Notice>
+  );
+}
