@@ -1,7 +1,6 @@
-import { createTranslator } from '@payday/locales';
-import { expect, inBothLanguages, openSignedIn, shown, test } from './support';
+import { expect, inBothLanguages, locales, openSignedIn, shown, test } from './support';
 
-const es = createTranslator('es').t;
+const es = locales.createTranslator('es').t;
 
 test('the app calls no host but our backend, and breaks no content policy', async ({
   page,

@@ -1,6 +1,7 @@
 import { LANGUAGES, type Language } from '@payday/contract/codes';
-import { createTranslator, type Translate } from '@payday/locales';
+import type * as Locales from '@payday/locales';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { startDemoServer, type DemoServer } from './demoServer';
 import { NOW, Sandbox, type CustomerSetup, type SandboxCustomer } from './sandbox';
@@ -8,12 +9,15 @@ import { NOW, Sandbox, type CustomerSetup, type SandboxCustomer } from './sandbo
 export { expect } from '@playwright/test';
 export { NOW, TODAY, type CustomerSetup, type SandboxCustomer } from './sandbox';
 
+// Required, since Node's own import takes no JSON without an attribute.
+export const locales = createRequire(import.meta.url)('@payday/locales') as typeof Locales;
+
 const root = path.resolve(import.meta.dirname, '../..');
 
 interface Fixtures {
   /** The browser's language, and that of the customers that `openAs` makes. */
   language: Language;
-  t: Translate;
+  t: Locales.Translate;
   sandbox: Sandbox;
   /** Makes a customer, and opens the app signed in as them, at Home or at this address. */
   openAs: (setup?: CustomerSetup, address?: string) => Promise<SandboxCustomer>;
@@ -52,7 +56,7 @@ export const test = base.extend<Fixtures, { server: DemoServer }>({
   baseURL: ({ server }, provide) => provide(server.url),
   language: ['en', { option: true }],
   locale: ({ language }, provide) => provide(`${language}-US`),
-  t: ({ language }, provide) => provide(createTranslator(language).t),
+  t: ({ language }, provide) => provide(locales.createTranslator(language).t),
   sandbox: [
     async ({ server }, provide) => {
       const sandbox = new Sandbox(server.url);

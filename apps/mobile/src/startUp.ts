@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { resetCache, restoreCache } from './api/cache';
 import { keepAccountLanguage } from './api/languageSync';
+import { keepReminders } from './features/reminders/keepReminders';
 import { hideFromAppSwitcher } from './native/appSwitcher';
 import { useConnection, watchConnection } from './state/connection';
 import { restoreLanguage } from './state/language';
@@ -25,6 +26,7 @@ export function connectStores(): () => void {
     watchConnection(),
     watchAbsences(),
     keepAccountLanguage(),
+    keepReminders(),
   ];
   return () => stops.forEach((stop) => stop());
 }
