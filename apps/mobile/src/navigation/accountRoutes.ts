@@ -6,25 +6,32 @@ export type AccountParams = {
   EnterCode: undefined;
   NewPassword: undefined;
   Apply: undefined;
-  Profile: undefined;
+  Profile: { saved?: boolean } | undefined;
   ChangeEmail: undefined;
-  CloseAccount: undefined;
+  EditContact: undefined;
+  EditIncome: undefined;
+  /** What came of adding a method. The card page sends a browser back with these. */
+  Funding: { result?: string; code?: string } | undefined;
+  AddBank: undefined;
   Vip: undefined;
   Referrals: undefined;
   Faq: undefined;
   Blog: undefined;
-  Article: { key: string };
+  Article: { post: string };
 };
 
 export const accountRoutes: Record<keyof AccountParams, Route> = {
-  SignIn: { path: 'sign-in', access: 'guest' },
-  SignUp: { path: 'sign-up', access: 'guest' },
+  SignIn: { path: 'signin', access: 'guest' },
+  SignUp: { path: 'signup', access: 'guest' },
   EnterCode: { path: 'code', access: 'guest' },
   NewPassword: { path: 'profile/password', access: 'customer' },
   Apply: { path: 'apply', access: 'customer' },
-  Profile: { path: 'profile', access: 'customer' },
+  Profile: { path: 'profile', access: 'customer', parse: { saved: (text) => text === 'true' } },
   ChangeEmail: { path: 'profile/email', access: 'customer' },
-  CloseAccount: { path: 'profile/close', access: 'customer' },
+  EditContact: { path: 'profile/contact', access: 'customer' },
+  EditIncome: { path: 'profile/income', access: 'customer' },
+  Funding: { path: 'funding', access: 'customer' },
+  AddBank: { path: 'funding/bank', access: 'customer' },
   Vip: { path: 'vip', access: 'customer' },
   Referrals: { path: 'referrals', access: 'customer' },
   Faq: { path: 'faq', access: 'customer' },

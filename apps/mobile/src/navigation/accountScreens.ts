@@ -1,2 +1,20 @@
-// Each screen under its route's name: export { VipScreen as Vip } from '../features/vip/VipScreen';
-export {};
+// Each screen under its route's name.
+export { ApplyScreen as Apply } from '../features/application/ApplyScreen';
+export { ChangeEmailScreen as ChangeEmail } from '../features/auth/ChangeEmailScreen';
+export { EnterCodeScreen as EnterCode } from '../features/auth/EnterCodeScreen';
+export { NewPasswordScreen as NewPassword } from '../features/auth/NewPasswordScreen';
+export { SignInScreen as SignIn } from '../features/auth/SignInScreen';
+export { SignUpScreen as SignUp } from '../features/auth/SignUpScreen';
+export { ArticleScreen as Article } from '../features/blog/ArticleScreen';
+export { BlogScreen as Blog } from '../features/blog/BlogScreen';
+export { FaqScreen as Faq } from '../features/faq/FaqScreen';
+export { AddBankScreen as AddBank } from '../features/funding/AddBankScreen';
+export { FundingScreen as Funding } from '../features/funding/FundingScreen';
+export {
+  EditContactScreen as EditContact,
+  EditIncomeScreen as EditIncome,
+} from '../features/profile/EditScreens';
+export { ProfileScreen as Profile } from '../features/profile/ProfileScreen';
+export { ReferralsScreen as Referrals } from '../features/referrals/ReferralsScreen';
+export { SupportScreen as Support } from '../features/support/SupportScreen';
+export { VipScreen as Vip } from '../features/vip/VipScreen';

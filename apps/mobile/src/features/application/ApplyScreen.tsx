@@ -1,0 +1,97 @@
+import type { ApplicationInput } from '@payday/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request } from '../../api/client';
+import { fieldErrorsOf } from '../../api/failure';
+import { useHome } from '../../api/queries';
+import { Loaded, Notice, Screen } from '../../components';
+import { Offer } from './Offer';
+import { CannotApply, Deciding, Declined, InReview } from './Outcomes';
+import { StepForm } from './StepForm';
+import { draftFor, firstStepWith, readDraft, STEPS, type Draft, type Step } from './steps';
+import { setApplication, useApplicant, type Applicant } from './useApplicant';
+
+interface ApplyProps {
+  applicant: Applicant;
+  refresh: () => Promise<unknown>;
+}
+
+function Apply({ applicant, refresh }: ApplyProps): ReactElement {
+  const { t } = useTranslation();
+  const loan = useHome().data?.loan;
+  const { application } = applicant;
+  const [typed, setTyped] = useState<Draft>();
+  const [step, setStep] = useState<Step>('identity');
+  /** The decision that the customer has left behind for a new application. */
+  const [passedOver, setPassedOver] = useState<string>();
+  const submission = useMutation({
+    mutationFn: (body: ApplicationInput) => request('POST /applications', { body }),
+    onSuccess: (reply) => {
+      setPassedOver(undefined);
+      setApplication(reply.application);
+      setStep('identity');
+    },
+    onError: (error) => setStep(firstStepWith(Object.keys(fieldErrorsOf(error))) ?? 'bank'),
+  });
+
+  if (submission.isPending) return <Deciding />;
+  if (application && application.id !== passedOver) {
+    const again = (): void => setPassedOver(application.id);
+    if (application.status === 'approved')
+      return <Offer application={application} today={applicant.today} onApplyAgain={again} />;
+    if (application.status === 'declined')
+      return <Declined application={application} onApplyAgain={again} />;
+    if (application.status === 'pending_review')
+      return <InReview application={application} refresh={refresh} />;
+  }
+  if (loan && loan.status !== 'paid_off')
+    return <CannotApply title={t('apply.activeTitle')} message={t('error.loan_active')} />;
+  if (applicant.states.length === 0)
+    return <CannotApply title={t('apply.closedTitle')} message={t('apply.closed')} />;
+
+  const index = STEPS.indexOf(step);
+  const [before, after] = [STEPS[index - 1], STEPS[index + 1]];
+
+  function goTo(target: Step, draft: Draft): void {
+    submission.reset();
+    setTyped(draft);
+    setStep(target);
+  }
+
+  function submit(draft: Draft, drop_referral?: boolean): void {
+    const read = readDraft(draft, applicant);
+    if ('faulty' in read) return goTo(read.faulty, draft);
+    setTyped(draft);
+    submission.mutate({ ...read.body, drop_referral });
+  }
+
+  return (
+    <StepForm
+      key={step}
+      step={step}
+      lending={applicant}
+      draft={typed ?? draftFor(applicant.customer, applicant)}
+      begun={typed !== undefined}
+      error={submission.error}
+      notice={
+        !before &&
+        application?.status === 'expired' && <Notice message={t('error.offer_expired')} />
+      }
+      onBack={before && ((draft) => goTo(before, draft))}
+      onNext={after ? (draft) => goTo(after, draft) : submit}
+    />
+  );
+}
+
+/** The form, or the decision on the last application while that still matters. */
+export function ApplyScreen(): ReactElement {
+  const { t } = useTranslation();
+  const applicant = useApplicant();
+  if (applicant.data) return <Apply applicant={applicant.data} refresh={applicant.refetch} />;
+  return (
+    <Screen title={t('apply.title')}>
+      <Loaded query={applicant}>{() => null}</Loaded>
+    </Screen>
+  );
+}

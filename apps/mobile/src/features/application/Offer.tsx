@@ -1,0 +1,138 @@
+import { LANGUAGES, type Application, type Language } from '@payday/contract';
+import { wordAuthorization } from '@payday/locales';
+import type { Day } from '@payday/rules';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { queryClient } from '../../api/cache';
+import { request } from '../../api/client';
+import { refusalCode } from '../../api/failure';
+import { refreshAccount, useConfig } from '../../api/queries';
+import {
+  Button,
+  Card,
+  Checkbox,
+  FailureNotice,
+  Loaded,
+  Notice,
+  OfflineNotice,
+  Pills,
+  Screen,
+  Stack,
+  Text,
+  useAnnouncement,
+} from '../../components';
+import { space } from '../../design';
+import { buzz } from '../../native/haptics';
+import { openTab } from '../../navigation/hooks';
+import { useLanguage } from '../../state/language';
+import { Disclosure, hasTerms, type Terms } from './Disclosure';
+
+function OfferTerms({
+  terms,
+  lender,
+  today,
+}: {
+  terms: Terms;
+  lender: string;
+  today: Day;
+}): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [shownIn, setShownIn] = useState<Language>(language);
+  const [schedule, setSchedule] = useState(false);
+  const accept = useMutation({
+    mutationFn: () =>
+      request('POST /applications/:id/accept', {
+        params: { id: terms.id },
+        body: { schedule_payment: schedule },
+      }),
+    onSuccess: async () => {
+      buzz('success');
+      // Home first, so that it opens on the new balance.
+      await queryClient.invalidateQueries({ queryKey: ['GET /loan'] });
+      openTab('Home');
+      void refreshAccount();
+    },
+    // The offer may have lapsed or changed since it was read.
+    onError: (error) => refusalCode(error) && void refreshAccount(),
+  });
+  const headline = t('offer.approved', { amount: terms.offered_cents });
+  useAnnouncement(headline);
+
+  return (
+    <>
+      <Stack gap="xs">
+        <Text variant="title" heading={2}>
+          {headline}
+        </Text>
+        {terms.offered_cents < terms.requested_cents && (
+          <Text>{t('offer.lessThanAsked', { amount: terms.requested_cents })}</Text>
+        )}
+        <Text color="muted">{t('offer.expires', terms.expires_local)}</Text>
+      </Stack>
+      {language !== 'en' && (
+        <Pills
+          label={t('offer.language')}
+          options={LANGUAGES.map((lang) => ({
+            value: lang,
+            lang,
+            label: t('common.ownLanguage', { lng: lang }),
+          }))}
+          value={shownIn}
+          onChange={setShownIn}
+        />
+      )}
+      <Disclosure terms={terms} lender={lender} lang={language === 'en' ? 'en' : shownIn} />
+      <Card style={{ gap: 0, paddingTop: space.xs }}>
+        <Checkbox label={t('offer.schedule')} value={schedule} onChange={setSchedule} />
+        <Text variant="caption" color="muted">
+          {wordAuthorization(t, {
+            lender,
+            amount_cents: terms.total_cents,
+            method: terms.funding_method,
+            scheduled_for: terms.first_due_date,
+            today,
+          })}
+        </Text>
+      </Card>
+      {refusalCode(accept.error) === 'quote_changed' ? (
+        <Notice kind="warning" message={t('offer.changed')} />
+      ) : (
+        <FailureNotice error={accept.error} onRetry={() => accept.mutate()} />
+      )}
+      <OfflineNotice />
+      <Button
+        label={t('offer.accept', { amount: terms.offered_cents })}
+        busy={accept.isPending}
+        needsConnection
+        onPress={() => accept.mutate()}
+      />
+    </>
+  );
+}
+
+interface OfferProps {
+  application: Application;
+  today: Day;
+  onApplyAgain: () => void;
+}
+
+export function Offer({ application, today, onApplyAgain }: OfferProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('offer.title')}>
+      <Loaded query={useConfig()}>
+        {({ lender }) =>
+          hasTerms(application) && (
+            <OfferTerms terms={application} lender={lender.name} today={today} />
+          )
+        }
+      </Loaded>
+      <Stack gap="xs">
+        <Button variant="text" label={t('offer.later')} onPress={() => openTab('Home')} />
+        <Button variant="text" label={t('apply.again')} onPress={onApplyAgain} />
+      </Stack>
+    </Screen>
+  );
+}

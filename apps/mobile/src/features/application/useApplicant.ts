@@ -1,0 +1,28 @@
+import type { Application, Customer, Reply } from '@payday/contract';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryClient } from '../../api/cache';
+import { request } from '../../api/client';
+import { refreshAccount } from '../../api/queries';
+
+export type Applicant = Reply<'GET /applications/latest'> & { customer: Customer };
+
+const KEY = ['applicant'];
+
+/** It holds a birth date and SSN digits, so it is never saved, and is dropped with its screen. */
+export const useApplicant = (): UseQueryResult<Applicant> =>
+  useQuery({
+    queryKey: KEY,
+    queryFn: async () => {
+      const [latest, profile] = await Promise.all([
+        request('GET /applications/latest'),
+        request('GET /profile'),
+      ]);
+      return { ...latest, ...profile };
+    },
+    gcTime: 0,
+  });
+
+export function setApplication(application: Application): void {
+  queryClient.setQueryData<Applicant>(KEY, (known) => known && { ...known, application });
+  void refreshAccount();
+}

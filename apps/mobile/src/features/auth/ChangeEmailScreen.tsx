@@ -1,0 +1,65 @@
+import { emailField } from '@payday/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { request } from '../../api/client';
+import { setProfile, useProfile, type Profile } from '../../api/queries';
+import { Button, Loaded, Screen, Text } from '../../components';
+import { TextField, useZodForm } from '../../components/form';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { useFormRequest } from '../../components/form/useFormRequest';
+import { useNav } from '../../navigation/hooks';
+import { CodeForm } from './CodeForm';
+import { emailInput } from './emailInput';
+
+async function proposeEmail(email: string): Promise<void> {
+  setProfile((await request('PATCH /profile', { body: { email } })).customer);
+}
+
+export function ChangeEmailScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('auth.emailTitle')}>
+      <Loaded query={useProfile()}>{(profile) => <ChangeEmail profile={profile} />}</Loaded>
+    </Screen>
+  );
+}
+
+function ChangeEmail({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNav();
+  const [pending, setPending] = useState(profile.pending_email);
+  const schema = z.object({
+    email: emailField.refine((email) => email !== profile.email, 'auth.sameEmail'),
+  });
+  const form = useZodForm(schema, { email: '' });
+  const sending = useFormRequest(form, async ({ email }) => {
+    await proposeEmail(email);
+    setPending(email);
+  });
+
+  async function confirm(code: string): Promise<void> {
+    setProfile((await request('POST /profile/email', { body: { code } })).customer);
+    navigation.popTo('Profile', { saved: true });
+  }
+
+  return pending ? (
+    <>
+      <Text>{t('auth.codeSent', { email: pending })}</Text>
+      <CodeForm email={pending} confirm={confirm} resend={() => proposeEmail(pending)} />
+      <Button variant="text" label={t('auth.otherEmail')} onPress={() => setPending(null)} />
+    </>
+  ) : (
+    <>
+      <Text color="muted">{t('auth.emailLead', { email: profile.email })}</Text>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('auth.newEmail')}
+        {...emailInput}
+        onSubmitEditing={sending.submit}
+      />
+      <SubmitButton label={t('auth.sendCode')} sending={sending} />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { emailField, SignInInput } from '@payday/contract';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request } from '../../api/client';
+import { refusalCode } from '../../api/failure';
+import { signIn } from '../../api/signIn';
+import { Button, FailureNotice, Notice, Screen, Stack } from '../../components';
+import { PasswordField, TextField, useZodForm } from '../../components/form';
+import { SubmitButton } from '../../components/form/SubmitButton';
+import { useFormRequest } from '../../components/form/useFormRequest';
+import { useNav } from '../../navigation/hooks';
+import { emailInput } from './emailInput';
+import { askForCode } from './mailedCode';
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNav();
+  const form = useZodForm(SignInInput, { email: '', password: '' });
+  const sending = useFormRequest(form, async (body) =>
+    signIn((await request('POST /auth/signin', { body })).token),
+  );
+  const byCode = useMutation({
+    mutationFn: async (purpose: 'signIn' | 'newPassword') => {
+      form.clearErrors('password');
+      if (!(await form.trigger('email', { shouldFocus: true }))) return;
+      const email = emailField.parse(form.getValues('email'));
+      await askForCode({
+        email,
+        purpose,
+        resend: () => request('POST /auth/code', { body: { email } }),
+      });
+      navigation.navigate('EnterCode');
+    },
+  });
+  const wrong = refusalCode(sending.error) === 'wrong_credentials';
+
+  const codeButton = (purpose: 'signIn' | 'newPassword', label: string): ReactElement => (
+    <Button
+      variant="text"
+      label={label}
+      busy={byCode.isPending && byCode.variables === purpose}
+      needsConnection
+      onPress={() => byCode.mutate(purpose)}
+    />
+  );
+
+  return (
+    <Screen title={t('auth.signIn')}>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('auth.email')}
+        {...emailInput}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('lock.password')}
+        enterKeyHint="go"
+        onSubmitEditing={sending.submit}
+      />
+      {wrong && <Notice kind="error" message={t('auth.wrongPassword')} />}
+      <SubmitButton
+        label={t('auth.signIn')}
+        sending={wrong ? { ...sending, error: null } : sending}
+      />
+      <FailureNotice error={byCode.error} />
+      <Stack gap="xs">
+        {codeButton('signIn', t('lock.mailCode'))}
+        {codeButton('newPassword', t('auth.forgot'))}
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { create } from 'zustand';
+
+interface AwaitedCode {
+  email: string;
+  purpose: 'signUp' | 'signIn' | 'newPassword';
+  /** Asks for the code again. A sign-up's code belongs to its password, so that is sent again too. */
+  resend: () => Promise<unknown>;
+}
+
+interface MailedCodeState {
+  awaited?: AwaitedCode;
+  /** The token that the last code gave, which may set a password without knowing the old one. */
+  tokenFromCode?: string;
+}
+
+/** In memory alone: a screen's parameters would put the email into the web address. */
+export const useMailedCode = create<MailedCodeState>(() => ({}));
+
+/** Has the server mail a code, and notes what the code screen is waiting for. */
+export async function askForCode(awaited: AwaitedCode): Promise<void> {
+  await awaited.resend();
+  useMailedCode.setState({ awaited });
+}

@@ -1,0 +1,106 @@
+import { wordFailure } from '@payday/locales';
+import { useMutation } from '@tanstack/react-query';
+import Plus from 'lucide-react-native/icons/plus';
+import Wallet from 'lucide-react-native/icons/wallet';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { request } from '../../api/client';
+import { RequestFailed } from '../../api/failure';
+import { refreshAccount, useConfig, useRead } from '../../api/queries';
+import {
+  Button,
+  EmptyState,
+  FailureNotice,
+  Loaded,
+  Notice,
+  OfflineNotice,
+  Screen,
+} from '../../components';
+import { openCardSheet, type CardReturn } from '../../native/cardSheet';
+import { useNav, useParams } from '../../navigation/hooks';
+import { MethodCard } from './MethodCard';
+
+async function cardPageLink(return_url: string): Promise<string> {
+  const { entry_url } = await request('POST /funding-methods', {
+    body: { kind: 'card', return_url },
+  });
+  if (!entry_url) throw new RequestFailed({ kind: 'server' });
+  return entry_url;
+}
+
+function Outcome({ result, code = 'declined' }: CardReturn): ReactElement | null {
+  const { t } = useTranslation();
+  if (result === 'saved') return <Notice kind="success" message={t('methods.cardSaved')} />;
+  if (result === 'bank_saved') return <Notice kind="success" message={t('methods.bankSaved')} />;
+  if (result !== 'declined') return null;
+  return <Notice kind="error" title={t('methods.cardNotSaved')} message={wordFailure(t, code)} />;
+}
+
+export function FundingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNav();
+  const outcome = useParams<'Funding'>();
+  const methods = useRead('GET /funding-methods');
+  const cards = useConfig().data?.cards_enabled;
+  const show = ({ result, code }: CardReturn): void => navigation.setParams({ result, code });
+
+  const addCard = useMutation({
+    mutationFn: (sheet: Promise<CardReturn>) => sheet,
+    // Also when the sheet was simply closed: the card may have been saved just before.
+    onSuccess: async (returned) => {
+      await refreshAccount();
+      show(returned);
+    },
+  });
+
+  return (
+    <Screen title={t('more.link.Funding')} onRefresh={methods.refetch}>
+      <Outcome result={outcome.result} code={outcome.code} />
+      <Loaded query={methods}>
+        {({ funding_methods: list }) => (
+          <>
+            {list.length === 0 && (
+              <EmptyState
+                icon={Wallet}
+                title={t('methods.emptyTitle')}
+                message={t('methods.empty')}
+              />
+            )}
+            {list.map((method) => (
+              <MethodCard key={method.id} method={method} onAction={() => show({})} />
+            ))}
+            {addCard.error instanceof RequestFailed ? (
+              <FailureNotice error={addCard.error} />
+            ) : (
+              addCard.error && <Notice kind="error" message={t('methods.cardPageFailed')} />
+            )}
+            <OfflineNotice />
+            {cards && (
+              <Button
+                icon={Plus}
+                label={t('methods.addCard')}
+                busy={addCard.isPending}
+                needsConnection
+                onPress={() => {
+                  show({});
+                  // Opened here, not in the mutation, since a browser wants it within the tap.
+                  addCard.mutate(openCardSheet(cardPageLink));
+                }}
+              />
+            )}
+            <Button
+              variant={cards ? 'tonal' : 'filled'}
+              icon={Plus}
+              label={t('methods.addBank')}
+              needsConnection
+              onPress={() => {
+                show({});
+                navigation.navigate('AddBank');
+              }}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import type { Referral } from '@payday/contract';
+import { formatFullDay } from '@payday/locales';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import brand from '../../../brand.json';
+import { useConfig, useRead } from '../../api/queries';
+import {
+  Badge,
+  Button,
+  Card,
+  EmptyState,
+  Loaded,
+  Notice,
+  Row,
+  RowGroup,
+  Screen,
+  SectionTitle,
+  Stack,
+  Text,
+} from '../../components';
+import { makeStyles, space } from '../../design';
+import { capitalized } from '../../i18n/capitalized';
+import { shareText, type ShareOutcome } from '../../native/share';
+import { useLanguage } from '../../state/language';
+
+function CodeCard({ code, link }: { code: string; link: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [outcome, setOutcome] = useState<ShareOutcome>();
+  const lender = useConfig().data?.lender.name ?? brand.name;
+  const message = t('referrals.message', { code, link, lender });
+  return (
+    <Card>
+      <Stack gap="xs" style={styles.words}>
+        <Text variant="label" color="muted" heading={2} center>
+          {t('referrals.yourCode')}
+        </Text>
+        <Text variant="amount" color="primary" center selectable style={styles.code}>
+          {code}
+        </Text>
+        <Text color="muted" center>
+          {t('referrals.lead')}
+        </Text>
+      </Stack>
+      <Button
+        icon={Share2}
+        label={t('referrals.share')}
+        onPress={() => void shareText(message).then(setOutcome)}
+      />
+      {outcome === 'copied' && <Notice kind="success" message={t('referrals.copied')} />}
+      {outcome === 'failed' && (
+        <Notice kind="warning" message={t('referrals.shareFailed')}>
+          <Text selectable>{message}</Text>
+        </Notice>
+      )}
+    </Card>
+  );
+}
+
+function Referred({ referrals }: { referrals: Referral[] }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  if (referrals.length === 0) {
+    return (
+      <EmptyState
+        icon={Users}
+        tone="neutral"
+        title={t('referrals.emptyTitle')}
+        message={t('referrals.empty')}
+      />
+    );
+  }
+  return (
+    <>
+      <SectionTitle>{t('referrals.list')}</SectionTitle>
+      <RowGroup>
+        {referrals.map(({ id, referee_email_masked, created_on, status, reward_cents }) => (
+          <Row
+            key={id}
+            title={referee_email_masked}
+            caption={capitalized(formatFullDay(created_on, language))}
+            trailing={
+              <Badge
+                label={t(`referrals.status.${status}`, { amount: reward_cents })}
+                tone={status === 'funded' || status === 'rewarded' ? 'primary' : 'neutral'}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}
+
+export function ReferralsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useRead('GET /referrals', { staleTime: 0 });
+  return (
+    <Screen title={t('more.link.Referrals')} onRefresh={query.refetch}>
+      <Loaded query={query}>
+        {({ code, link, referrals }) => (
+          <>
+            <CodeCard code={code} link={link} />
+            <Referred referrals={referrals} />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(() => ({
+  words: { paddingVertical: space.sm },
+  code: { letterSpacing: space.xs },
+}));
