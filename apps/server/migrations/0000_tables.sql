@@ -1,4 +1,5 @@
 CREATE TYPE "public"."bank_entry_kind" AS ENUM('debit', 'advance', 'refund', 'test');--> statement-breakpoint
+CREATE TYPE "public"."bank_file_status" AS ENUM('collecting', 'sealed', 'written', 'finished', 'abandoned');--> statement-breakpoint
 CREATE TYPE "public"."post_format" AS ENUM('md', 'html');--> statement-breakpoint
 CREATE TYPE "public"."income_source" AS ENUM('job', 'benefits');--> statement-breakpoint
 CREATE TYPE "public"."language" AS ENUM('en', 'es');--> statement-breakpoint
@@ -53,8 +54,54 @@ CREATE TABLE "bank_entries" (
 	"payment_id" uuid,
 	"amount_cents" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
+	"file_id" uuid,
 	"effective_date" date,
-	"trace" char(15)
+	"funds_failures" text,
+	"trace" char(15),
+	"last4" char(4),
+	"return_code" text
+);
+--> statement-breakpoint
+CREATE TABLE "bank_file_parts" (
+	"file_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"sealed_text" text NOT NULL,
+	CONSTRAINT "bank_file_parts_file_id_position_pk" PRIMARY KEY("file_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer NOT NULL,
+	"name" text NOT NULL,
+	"status" "bank_file_status" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"created_on" date NOT NULL,
+	"path" text,
+	"draft_path" text,
+	"modifier" char(1),
+	"last_trace" integer,
+	"entries" integer,
+	"debit_cents" bigint,
+	"credit_cents" bigint,
+	"sha256" text,
+	"written_at" timestamp with time zone,
+	CONSTRAINT "bank_files_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "bank_notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "bank_notices_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"fingerprint" text NOT NULL,
+	"source" text NOT NULL,
+	"code" text,
+	"original_trace" char(15),
+	"amount_cents" bigint NOT NULL,
+	"last4" text NOT NULL,
+	"customer_id" uuid,
+	"problem" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"resolved_at" timestamp with time zone,
+	CONSTRAINT "bank_notices_fingerprint_unique" UNIQUE("fingerprint")
 );
 --> statement-breakpoint
 CREATE TABLE "blog_covers" (
@@ -136,6 +183,17 @@ CREATE TABLE "due_date_changes" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "card_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"language" "language" NOT NULL,
+	"return_url" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"decline_code" text,
+	"result" text
+);
+--> statement-breakpoint
 CREATE TABLE "funding_methods" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "funding_methods_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -145,6 +203,7 @@ CREATE TABLE "funding_methods" (
 	"last4" char(4) NOT NULL,
 	"processor_ref" text NOT NULL,
 	"routing_number" char(9),
+	"holder_name" text,
 	"is_default" boolean NOT NULL,
 	"status" "method_status" NOT NULL,
 	"fault" "method_fault",
@@ -302,10 +361,13 @@ CREATE TABLE "rate_windows" (
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_funding_method_id_funding_methods_id_fk" FOREIGN KEY ("funding_method_id") REFERENCES "public"."funding_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_file_id_bank_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."bank_files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bank_file_parts" ADD CONSTRAINT "bank_file_parts_file_id_bank_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."bank_files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blog_posts" ADD CONSTRAINT "blog_posts_cover_blog_covers_name_fk" FOREIGN KEY ("cover") REFERENCES "public"."blog_covers"("name") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_auth_user_id_auth_users_id_fk" FOREIGN KEY ("auth_user_id") REFERENCES "public"."auth_users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_vip_tier_id_vip_tiers_id_fk" FOREIGN KEY ("vip_tier_id") REFERENCES "public"."vip_tiers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "due_date_changes" ADD CONSTRAINT "due_date_changes_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_links" ADD CONSTRAINT "card_links_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "funding_methods" ADD CONSTRAINT "funding_methods_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "loans" ADD CONSTRAINT "loans_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transactions" ADD CONSTRAINT "transactions_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -318,7 +380,11 @@ CREATE INDEX "wakeups_work" ON "wakeups" USING btree ("work_at","id") WHERE work
 CREATE INDEX "wakeups_export" ON "wakeups" USING btree ("export_at","id") WHERE export_at is not null;--> statement-breakpoint
 CREATE INDEX "sign_ins_customer_id_index" ON "sign_ins" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_expires_at_index" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
-CREATE INDEX "bank_entries_waiting" ON "bank_entries" USING btree ("seq") WHERE trace is null;--> statement-breakpoint
+CREATE INDEX "bank_entries_waiting" ON "bank_entries" USING btree ("customer_id") WHERE file_id is null;--> statement-breakpoint
+CREATE INDEX "bank_entries_file_id_customer_id_index" ON "bank_entries" USING btree ("file_id","customer_id");--> statement-breakpoint
+CREATE INDEX "bank_entries_trace" ON "bank_entries" USING btree ("trace") WHERE trace is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "bank_entries_one_debit" ON "bank_entries" USING btree ("payment_id") WHERE kind = 'debit';--> statement-breakpoint
+CREATE INDEX "bank_notices_open" ON "bank_notices" USING btree ("seq") WHERE problem is not null and resolved_at is null;--> statement-breakpoint
 CREATE INDEX "due_date_changes_loan_id_index" ON "due_date_changes" USING btree ("loan_id");--> statement-breakpoint
 CREATE INDEX "funding_methods_customer_id_index" ON "funding_methods" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "loans_customer_id_index" ON "loans" USING btree ("customer_id");--> statement-breakpoint
