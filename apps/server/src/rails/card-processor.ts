@@ -24,11 +24,19 @@ export interface Charge {
   amount_cents: Cents;
 }
 
+export interface TestCard {
+  number: string;
+  brand: string;
+  behaviour: 'accepted' | 'no_funds' | 'declined';
+}
+
 /**
  * A lender's card acquirer. A method throws when it does not know what happened, and is called
  * again later. One `key` must never move money twice, even if it arrives twice at once.
  */
 export interface CardProcessor {
+  /** Only for a simulator. The card page lists them, and says that no real money moves. */
+  testCards?: readonly TestCard[];
   /** Checks a card without charging it, and gives a token to charge it by. */
   saveCard(card: CardDetails): Promise<SavedCard>;
   charge(charge: Charge): Promise<ChargeResult>;

@@ -13,15 +13,22 @@ type Details = Pick<
   'kind' | 'brand' | 'last4' | 'processor_ref' | 'routing_number' | 'status'
 >;
 
+export const keptMethods = (account: Account): MethodRow[] =>
+  account.methods.filter((method) => method.status !== 'removed');
+
+export function requireRoom(account: Account): void {
+  if (keptMethods(account).length >= MOST_METHODS) throw new Refusal('too_many_methods');
+}
+
 /** The first method becomes the default. */
 function addMethod(account: Account, details: Details): MethodRow {
-  const kept = account.methods.filter((method) => method.status !== 'removed');
-  if (kept.length >= MOST_METHODS) throw new Refusal('too_many_methods');
+  requireRoom(account);
   const method: MethodRow = {
     ...details,
     id: randomUUID(),
     customer_id: account.customer.id,
-    is_default: !kept.some((other) => other.is_default),
+    is_default: !keptMethods(account).some((other) => other.is_default),
+    holder_name: null,
     fault: null,
     verifies_at: null,
     authorized_at: account.now,

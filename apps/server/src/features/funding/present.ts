@@ -1,6 +1,7 @@
 import type { FundingMethod } from '@payday/contract';
 import { wordMethod, type Translate } from '@payday/locales';
 import type { Account } from '../account/account';
+import { keptMethods } from './add-method';
 import type { MethodRow } from './tables';
 
 export function presentMethod(t: Translate, method: MethodRow): FundingMethod {
@@ -9,6 +10,4 @@ export function presentMethod(t: Translate, method: MethodRow): FundingMethod {
 }
 
 export const presentMethods = (t: Translate, account: Account): FundingMethod[] =>
-  account.methods
-    .filter((method) => method.status !== 'removed')
-    .map((method) => presentMethod(t, method));
+  keptMethods(account).map((method) => presentMethod(t, method));

@@ -1,8 +1,8 @@
-import { METHOD_FAULTS, METHOD_KINDS, METHOD_STATUSES } from '@payday/contract';
+import { DECLINE_CODES, METHOD_FAULTS, METHOD_KINDS, METHOD_STATUSES } from '@payday/contract';
 import { sql } from 'drizzle-orm';
-import { boolean, char, check, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, char, check, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant, primaryId, sequence } from '../../db/columns';
-import { customerId } from '../customers/tables';
+import { customerId, language } from '../customers/tables';
 
 export const methodKind = pgEnum('method_kind', METHOD_KINDS);
 export const methodStatus = pgEnum('method_status', METHOD_STATUSES);
@@ -21,6 +21,8 @@ export const fundingMethods = pgTable(
     /** The processor's token for a card; the sealed account number for a bank account. */
     processor_ref: text().notNull(),
     routing_number: char({ length: 9 }),
+    /** The name on the account, where its bank has corrected ours. */
+    holder_name: text(),
     is_default: boolean().notNull(),
     status: methodStatus().notNull(),
     fault: methodFault(),
@@ -34,3 +36,17 @@ export const fundingMethods = pgTable(
   ],
 );
 export type MethodRow = Omit<typeof fundingMethods.$inferSelect, 'seq'>;
+
+/** A link to the card page. It ends when a card is saved, the customer leaves, or time is up. */
+export const cardLinks = pgTable('card_links', {
+  token_hash: text().primaryKey(),
+  customer_id: customerId(),
+  language: language().notNull(),
+  return_url: text(),
+  expires_at: instant().notNull(),
+  tries: integer().notNull().default(0),
+  /** The processor's last refusal. */
+  decline_code: text({ enum: DECLINE_CODES }),
+  result: text({ enum: ['saved', 'cancelled', 'declined'] }),
+});
+export type CardLinkRow = typeof cardLinks.$inferSelect;

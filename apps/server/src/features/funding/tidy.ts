@@ -1,3 +1,12 @@
+import { addSeconds } from '@payday/rules/zones';
+import { lte } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { cardLinks } from './tables';
 
-export async function forgetExpiredCardLinks(_ctx: Context): Promise<void> {}
+/** A page left open can still lead back to the app for this long. */
+const KEPT_SECONDS = 24 * 3600;
+
+export async function forgetExpiredCardLinks(ctx: Context): Promise<void> {
+  const before = addSeconds(ctx.clock.now(), -KEPT_SECONDS);
+  await ctx.db.orm.delete(cardLinks).where(lte(cardLinks.expires_at, before));
+}
