@@ -22,6 +22,11 @@ CREATE TABLE "staff_actions" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "installation" (
+	"kind" text NOT NULL,
+	"key_check" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attempts" (
 	"customer_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -376,6 +381,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_loan_id_loans_id_fk" FOREIGN KEY
 ALTER TABLE "payments" ADD CONSTRAINT "payments_funding_method_id_funding_methods_id_fk" FOREIGN KEY ("funding_method_id") REFERENCES "public"."funding_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "staff_actions_customer_id_index" ON "staff_actions" USING btree ("customer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "installation_one_row" ON "installation" USING btree ((true));--> statement-breakpoint
 CREATE INDEX "wakeups_work" ON "wakeups" USING btree ("work_at","id") WHERE work_at is not null;--> statement-breakpoint
 CREATE INDEX "wakeups_export" ON "wakeups" USING btree ("export_at","id") WHERE export_at is not null;--> statement-breakpoint
 CREATE INDEX "sign_ins_customer_id_index" ON "sign_ins" USING btree ("customer_id");--> statement-breakpoint
