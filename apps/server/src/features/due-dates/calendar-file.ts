@@ -1,4 +1,62 @@
+import type { Language } from '@payday/contract';
+import { addDays } from '@payday/rules';
+import { addSeconds, type Instant } from '@payday/rules/zones';
 import type { FastifyInstance } from 'fastify';
+import ical from 'ical-generator';
 import type { Context } from '../../context';
+import { found, Refusal } from '../../refusal';
+import { translators } from '../../translators';
+import { unpaidLoans } from '../account/account';
+import { readAccount } from '../account/change';
 
-export async function serveCalendarFile(_app: FastifyInstance, _ctx: Context): Promise<void> {}
+const LINK_SECONDS = 600;
+/** 09:00 on the day before. */
+const ALARM_SECONDS_BEFORE = 15 * 3600;
+
+type Pass = [customerId: string, language: Language, expires: Instant];
+
+/** A calendar app sends no bearer token, so the link carries a sealed pass of its own. */
+export function calendarPath(ctx: Context, customerId: string, language: Language): string {
+  const pass: Pass = [customerId, language, addSeconds(ctx.clock.now(), LINK_SECONDS)];
+  return `/calendar/${ctx.vault.seal('calendar_link', JSON.stringify(pass))}/due-date.ics`;
+}
+
+function openPass(ctx: Context, sealed: string): Pass {
+  try {
+    return JSON.parse(ctx.vault.open('calendar_link', sealed)) as Pass;
+  } catch {
+    throw new Refusal('not_found');
+  }
+}
+
+export async function serveCalendarFile(app: FastifyInstance, ctx: Context): Promise<void> {
+  app.get<{ Params: { pass: string } }>(
+    '/calendar/:pass/due-date.ics',
+    { schema: { hide: true } },
+    async (request, reply) => {
+      const [customerId, language, expires] = openPass(ctx, request.params.pass);
+      if (expires < ctx.clock.now()) throw new Refusal('not_found');
+      const loan = found(unpaidLoans(await readAccount(ctx, customerId))[0]);
+      const t = translators[language];
+      const calendar = ical({ prodId: '//Payday Loan Account//Due date//EN' });
+      // Calendars are often shared, so the event names neither an amount nor the lender.
+      const event = calendar.createEvent({
+        // The same id with a higher sequence replaces the event when the date has moved.
+        id: loan.id,
+        sequence: loan.date_changes,
+        stamp: ctx.clock.now(),
+        allDay: true,
+        start: `${loan.due_date}T00:00:00Z`,
+        end: `${addDays(loan.due_date, 1)}T00:00:00Z`,
+        summary: t('calendar_event.title'),
+        description: t('calendar_event.description', { date: loan.due_date }),
+      });
+      event.createAlarm({ trigger: ALARM_SECONDS_BEFORE });
+      return reply
+        .type('text/calendar; charset=utf-8')
+        .header('cache-control', 'no-store')
+        .header('content-disposition', `attachment; filename="${t('calendar_event.file')}.ics"`)
+        .send(calendar.toString());
+    },
+  );
+}

@@ -1,10 +1,11 @@
 import { wordError } from '@payday/locales';
 import { dateLimits, MAX_EXTENSIONS } from '@payday/rules';
-import type { Handlers } from '../../http/routes';
-import { found } from '../../refusal';
-import { currentLoan, payScheduleOf } from '../account/account';
+import { originOf, type Handlers } from '../../http/routes';
+import { found, Refusal } from '../../refusal';
+import { currentLoan, payScheduleOf, unpaidLoans } from '../account/account';
 import { readAccount } from '../account/change';
 import { presentHome } from '../loans/present-home';
+import { calendarPath } from './calendar-file';
 import { changeDueDate } from './change-due-date';
 import { changeRefusal, optionsFor, presentOption } from './options';
 
@@ -28,5 +29,10 @@ export const dueDateRoutes: Handlers = {
     const { account, result } = await changeDueDate(call.ctx, call.customerId, call.key, call.body);
     const home = presentHome(call, account);
     return { change: result, loan: found(home.loan), home };
+  },
+  async 'POST /loan/calendar-link'({ ctx, customerId, language, request }) {
+    if (unpaidLoans(await readAccount(ctx, customerId)).length === 0)
+      throw new Refusal('no_active_loan');
+    return { url: originOf(ctx, request) + calendarPath(ctx, customerId, language) };
   },
 };
