@@ -88,7 +88,10 @@ test('a request with no answer times out, and Retry loads it', async ({ page, op
 
 test('a screen whose code did not arrive offers Retry', async ({ page, openAs, t }) => {
   await page.route('**/laterScreens*', (route) => route.abort());
-  await openAs({}, '/more');
+  const failed = page.waitForEvent('requestfailed');
+  await openAs();
+  await failed;
+  await page.getByRole('tab', { name: t('tabs.More') }).click();
   await expect(shown(page, t('common.unreachable'))).toBeVisible();
   await page.unroute('**/laterScreens*');
   await page.getByRole('button', { name: t('common.retry') }).click();

@@ -55,7 +55,7 @@ const useStyles = makeStyles((colors) => ({
   pill: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.pill,
   },

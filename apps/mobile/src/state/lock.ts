@@ -73,6 +73,8 @@ function onAppState(status: AppStateStatus): void {
 }
 
 export function watchAbsences(): () => void {
+  // A browser can restore a tab without showing it.
+  onAppState(AppState.currentState);
   const subscription = AppState.addEventListener('change', onAppState);
   return () => subscription.remove();
 }

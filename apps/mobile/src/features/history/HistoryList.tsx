@@ -25,6 +25,9 @@ const HistoryRow = memo(function HistoryRow({ row, opensMonth, closesMonth }: En
   const language = useLanguage();
   const navigation = useNav();
   const { glyph, tone } = lookOf(row);
+  const day = capitalized(formatShortDay(row.posted_on, language));
+  // A change of date has no amount, and its memo is too long for a title.
+  const moved = row.type === 'extension';
   return (
     <View>
       {opensMonth && (
@@ -38,10 +41,10 @@ const HistoryRow = memo(function HistoryRow({ row, opensMonth, closesMonth }: En
           testID="history-row"
           icon={glyph}
           tone={tone}
-          title={wordMemo(t, row)}
-          caption={capitalized(formatShortDay(row.posted_on, language))}
+          title={moved ? t('history.kind.extension') : wordMemo(t, row)}
+          caption={moved ? `${wordMemo(t, row)}\n${day}` : day}
           trailing={
-            row.type !== 'extension' && (
+            !moved && (
               <Amount cents={row.amount_cents} color={tone === 'primary' ? 'primary' : 'text'} />
             )
           }

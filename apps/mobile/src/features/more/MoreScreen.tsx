@@ -56,9 +56,14 @@ export function MoreScreen(): ReactElement {
   const { t } = useTranslation();
   const offline = useOffline();
   const [leaving, setLeaving] = useState(false);
-  const [reviewFailed, setReviewFailed] = useState(false);
+  const [unopened, setUnopened] = useState(false);
   const store = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
-  const reviewUrl = useConfig().data?.review_urls[store];
+  const config = useConfig().data;
+  const reviewUrl = config?.review_urls[store];
+
+  async function review(): Promise<void> {
+    setUnopened(!reviewUrl || !(await openLink(reviewUrl)));
+  }
 
   return (
     <Screen title={t('tabs.More')}>
@@ -81,16 +86,21 @@ export function MoreScreen(): ReactElement {
         <LinkRow to="Faq" icon={CircleQuestionMark} />
         <LinkRow to="Blog" icon={BookOpen} />
         <Row icon={MessageCircle} title={t('more.support')} onPress={() => openTab('Support')} />
-        {reviewUrl ? (
+        {reviewUrl || config?.demo ? (
           <Row
             icon={Star}
             title={t('more.review')}
             end={<Icon glyph={ExternalLink} color="muted" />}
-            onPress={() => void openLink(reviewUrl).then((opened) => setReviewFailed(!opened))}
+            onPress={() => void review()}
           />
         ) : null}
       </RowGroup>
-      {reviewFailed && <Notice kind="error" message={t('more.reviewFailed')} />}
+      {unopened && (
+        <Notice
+          kind="warning"
+          message={reviewUrl ? t('more.reviewFailed') : t('more.reviewInDemo')}
+        />
+      )}
 
       <Button
         variant="text"
