@@ -1,5 +1,5 @@
 // The network's codes, then SQLSTATE classes: connection, resources, operator intervention.
-const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|NOENT|AI_AGAIN)|08|53|57P)/;
+const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|(HOST|NET)UNREACH|NOTFOUND|NOENT|AI_AGAIN)|08|53|57P)/;
 // `pg` gives these no code.
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when|Client .*not queryable)/;
 

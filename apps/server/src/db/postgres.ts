@@ -1,13 +1,15 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { StaffError } from '../cli/staff-command';
 import { MIGRATIONS_DIR } from '../paths';
+import { admit, type Claim } from './admission';
 import type { Connection, Database, Statement } from './database';
 
 const MIGRATION_LOCK = 7_209_001;
 const ignore = (): void => undefined;
 
-function connectionOf(client: pg.Pool | pg.PoolClient): Connection {
+function connectionOf(client: pg.Pool | pg.PoolClient | pg.Client): Connection {
   return {
     orm: drizzle(client),
     async run<Row>(statement: Statement, values?: unknown[]) {
@@ -17,26 +19,37 @@ function connectionOf(client: pg.Pool | pg.PoolClient): Connection {
   };
 }
 
-async function migrateUnderLock(url: string): Promise<void> {
+async function admitUnderLock(url: string, claim?: Claim): Promise<void> {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
   client.on('error', ignore);
-  await client.connect();
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    const where = `${client.host}:${client.port}`;
+    throw new StaffError(
+      `Cannot connect to PostgreSQL at ${where}: ${error.message || error.code}`,
+    );
+  });
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    const toLatest = () => migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
+    await admit(connectionOf(client), toLatest, claim);
   } finally {
     await client.end();
   }
 }
 
-export async function openPostgres(url: string): Promise<Database> {
-  await migrateUnderLock(url);
+export async function openPostgres(
+  url: string,
+  claim?: Claim,
+  mostConnections = 10,
+): Promise<Database> {
+  await admitUnderLock(url, claim);
   const pool = new pg.Pool({
     connectionString: url,
     pipeline: true,
-    max: 10,
+    max: mostConnections,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   // A lost connection fails its queries, and the pool then replaces it.
   pool.on('error', ignore);

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import { API_PREFIX } from '@payday/contract';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -10,8 +11,11 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
 import { answerError, sendRefusal } from './errors';
+import { addSafetyHeaders } from './headers';
 
 const BODY_LIMIT_BYTES = 32 * 1024;
+const COMPRESS_FROM_BYTES = 2048;
+const REQUEST_ARRIVES_WITHIN_MS = 30_000;
 
 /** Many clients label every POST as JSON, also one that has no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -24,6 +28,16 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+/** The route's pattern is logged, never the address asked for, which may hold a token or an email. */
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', (request, reply, done) => {
+    const route = request.routeOptions.url ?? null;
+    const ms = Math.round(reply.elapsedTime);
+    request.log.info({ method: request.method, route, status: reply.statusCode, ms }, 'request');
+    done();
+  });
+}
+
 /** Fastify with our validation, errors, health check and OpenAPI, and no feature yet. */
 export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   const app = Fastify({
@@ -33,6 +47,9 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
     bodyLimit: BODY_LIMIT_BYTES,
     routerOptions: { maxParamLength: 500 },
     trustProxy: ctx.settings.trustedProxies.length > 0 && ctx.settings.trustedProxies,
+    requestTimeout: REQUEST_ARRIVES_WITHIN_MS,
+    // The database stays open until the last request has ended, so a late one can be served too.
+    return503OnClosing: false,
     frameworkErrors: answerError,
   });
   app.decorateRequest('caller', null);
@@ -41,6 +58,13 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => sendRefusal(new Refusal('not_found'), request, reply));
   acceptEmptyJson(app);
+  addSafetyHeaders(app, ctx.settings);
+  if (ctx.log.isLevelEnabled('info')) logRequests(app);
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: COMPRESS_FROM_BYTES,
+    globalDecompression: false,
+  });
 
   await app.register(swagger, {
     openapi: {

@@ -1,0 +1,14 @@
+import { sql } from 'drizzle-orm';
+import { pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+
+/** Whose database this is. Every release must be able to read this before it migrates. */
+export const installation = pgTable(
+  'installation',
+  {
+    kind: text({ enum: ['demo', 'production'] }).notNull(),
+    /** Sealed under the encryption key, so that a wrong key is noticed at start. */
+    key_check: text().notNull(),
+  },
+  () => [uniqueIndex('installation_one_row').on(sql`(true)`)],
+);
+export type InstallationRow = typeof installation.$inferSelect;
