@@ -1,0 +1,6 @@
+// `npm start`: the demo, in this same process, so that signals reach it.
+import { run } from './shell.mjs';
+
+run(['node', 'scripts/build.mjs']);
+process.argv.splice(2, 0, 'demo');
+await import('../dist/bin/payday.js');

@@ -1,0 +1,102 @@
+// `npm test` runs every check. `npm test -- NAME…` runs those named, and `npm test -- NAME ARGS…`
+// hands the rest to that check's tool, as in `npm test -- browser e2e/payments.spec.ts`.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import { fail, run, SPAWN } from './shell.mjs';
+
+// The longest come first. `load` is about how many cores a check keeps busy.
+const CHECKS = {
+  browser: { load: 2, built: true, command: 'playwright test' },
+  system: { load: 1, built: true, command: 'vitest run --project=system --maxWorkers=2' },
+  phone: { load: 2, command: 'npm test --silent -w @payday/mobile --' },
+  server: { load: 2, command: 'vitest run --project=!system --maxWorkers=2' },
+  lint: { load: 1, command: 'eslint --max-warnings=0 .' },
+  hermes: { load: 1, command: 'npm run build:native --silent -w @payday/mobile --' },
+  types: { load: 1, command: 'tsc' },
+  'app-types': { load: 1, command: 'tsc -p apps/mobile' },
+  format: { load: 1, command: 'prettier --check .' },
+};
+
+/** The lines of a passing check's output that are worth showing. */
+const TALLY = /^\s*(Tests:? .*|\d+ (passed|skipped|flaky).*|.*\.hbc .*)$/gm;
+
+const since = (start) => `${Math.round((Date.now() - start) / 1000)} s`;
+
+/** Alone, a check shows its output as it comes. Side by side, each one's is shown at its end. */
+async function runCheck(name, args, alone) {
+  const start = Date.now();
+  const [program, ...rest] = CHECKS[name].command.split(' ');
+  const child = spawn(program, [...rest, ...args], {
+    ...SPAWN,
+    env: { ...SPAWN.env, ...(!alone && { NO_COLOR: '1' }) },
+    stdio: alone ? 'inherit' : ['ignore', 'pipe', 'pipe'],
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream?.setEncoding('utf8').on('data', (text) => (output += text));
+  }
+  const [code] = await once(child, 'close');
+  const passed = code === 0;
+  const verdict = `${passed ? 'ok    ' : 'FAILED'} ${name.padEnd(10)} ${since(start).padStart(6)}`;
+  const tally = (output.match(TALLY) ?? []).map((line) => line.trim().replace(/\s+/g, ' '));
+  console.log(passed ? [verdict, ...tally].join('   ') : `${output}\n${verdict}`);
+  return passed;
+}
+
+/** Keeps about one more core's worth of checks running than there are cores, since all wait at times. */
+async function runSideBySide(names, args) {
+  const waiting = new Set(names);
+  const running = new Set();
+  const failed = [];
+  let free = availableParallelism() + 1;
+  while (waiting.size + running.size > 0) {
+    for (const name of waiting) {
+      const { load } = CHECKS[name];
+      if (load > free) continue;
+      waiting.delete(name);
+      free -= load;
+      console.log(`start  ${name}`);
+      const check = runCheck(name, args, names.length === 1).then((passed) => {
+        if (!passed) failed.push(name);
+        free += load;
+        running.delete(check);
+      });
+      running.add(check);
+    }
+    await Promise.race(running);
+  }
+  return failed;
+}
+
+const start = Date.now();
+const words = process.argv.slice(2);
+const firstArg = words.findIndex((word) => !Object.hasOwn(CHECKS, word));
+const args = firstArg < 0 ? [] : words.splice(firstArg);
+if (args.length > 0 && words.length !== 1) {
+  fail(`"${args[0]}" is not a check. The checks are: ${Object.keys(CHECKS).join(', ')}.`);
+}
+let names = words.length > 0 ? words : Object.keys(CHECKS);
+
+run(['node', 'scripts/build.mjs', ...(names.some((name) => CHECKS[name].built) ? [] : ['server'])]);
+if (names.includes('browser')) run(['tsx', 'scripts/chromium.ts']);
+
+const { tsImport } = await import('tsx/esm/api');
+const { postgresBinDir } = await tsImport(
+  '../apps/server/src/testing/postgres-cluster.ts',
+  import.meta.url,
+);
+if (!postgresBinDir()) {
+  if (words.includes('system')) fail('The system tests need PostgreSQL installed.');
+  console.log(
+    'PostgreSQL is not installed: no system tests, and the server is tested on PGlite only.',
+  );
+  names = names.filter((name) => name !== 'system');
+}
+console.log(`ok     set-up     ${since(start).padStart(6)}`);
+
+const failed = await runSideBySide(names, args);
+console.log(`\nFinished in ${since(start)}.`);
+if (failed.length > 0) console.log(`To run the failed ones again: npm test -- ${failed.join(' ')}`);
+console.log(`checks: ${names.length - failed.length} passed, ${failed.length} failed`);
+process.exitCode = failed.length > 0 ? 1 : 0;
