@@ -1,3 +1,4 @@
+CREATE TYPE "public"."application_status" AS ENUM('draft', 'submitted', 'approved', 'pending_review', 'declined', 'accepted', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."bank_entry_kind" AS ENUM('debit', 'advance', 'refund', 'test');--> statement-breakpoint
 CREATE TYPE "public"."bank_file_status" AS ENUM('collecting', 'sealed', 'written', 'finished', 'abandoned');--> statement-breakpoint
 CREATE TYPE "public"."post_format" AS ENUM('md', 'html');--> statement-breakpoint
@@ -10,6 +11,7 @@ CREATE TYPE "public"."method_status" AS ENUM('active', 'verifying', 'failed', 'r
 CREATE TYPE "public"."loan_status" AS ENUM('active', 'paid_off', 'past_due', 'charged_off');--> statement-breakpoint
 CREATE TYPE "public"."transaction_type" AS ENUM('advance', 'payment', 'fee', 'extension', 'discount', 'refund');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('scheduled', 'processing', 'succeeded', 'failed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."referral_status" AS ENUM('invited', 'applied', 'funded', 'rewarded');--> statement-breakpoint
 CREATE TYPE "public"."support_status" AS ENUM('open', 'answered');--> statement-breakpoint
 CREATE TABLE "staff_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -39,6 +41,46 @@ CREATE TABLE "wakeups" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"work_at" timestamp with time zone,
 	"export_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "applications_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"customer_id" uuid NOT NULL,
+	"requested_cents" integer NOT NULL,
+	"status" "application_status" NOT NULL,
+	"state" char(2) NOT NULL,
+	"monthly_net_pay_cents" integer NOT NULL,
+	"military" boolean NOT NULL,
+	"concern" text,
+	"funding_method_id" uuid,
+	"offered_cents" integer,
+	"first_due_date" date,
+	"offer" jsonb,
+	"decline_reasons" jsonb NOT NULL,
+	"loan_id" uuid,
+	"submitted_at" timestamp with time zone NOT NULL,
+	"decided_at" timestamp with time zone,
+	CONSTRAINT "accepted_has_loan" CHECK ((status = 'accepted') = (loan_id is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "failed_tries" (
+	"key" text PRIMARY KEY NOT NULL,
+	"failures" integer NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mailed_codes" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "mailed_codes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"purpose" text NOT NULL,
+	"holder" text NOT NULL,
+	"digest" text NOT NULL,
+	"email" text NOT NULL,
+	"language" text NOT NULL,
+	"opens_account" boolean DEFAULT false NOT NULL,
+	"password_hash" text,
+	"referrer_id" uuid,
+	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sign_ins" (
@@ -299,6 +341,19 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payment_amounts" CHECK (amount_cents > 0 and refunded_cents between 0 and amount_cents)
 );
 --> statement-breakpoint
+CREATE TABLE "referrals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "referrals_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"referrer_id" uuid NOT NULL,
+	"referee_id" uuid NOT NULL,
+	"referee_email_masked" text NOT NULL,
+	"status" "referral_status" NOT NULL,
+	"reward_cents" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "referrals_referee_id_unique" UNIQUE("referee_id"),
+	CONSTRAINT "not_oneself" CHECK (referrer_id <> referee_id)
+);
+--> statement-breakpoint
 CREATE TABLE "state_terms" (
 	"state" char(2) PRIMARY KEY NOT NULL,
 	"max_principal_cents" integer NOT NULL,
@@ -363,6 +418,9 @@ CREATE TABLE "rate_windows" (
 	"ends_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_funding_method_id_funding_methods_id_fk" FOREIGN KEY ("funding_method_id") REFERENCES "public"."funding_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bank_entries" ADD CONSTRAINT "bank_entries_funding_method_id_funding_methods_id_fk" FOREIGN KEY ("funding_method_id") REFERENCES "public"."funding_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -379,11 +437,18 @@ ALTER TABLE "transactions" ADD CONSTRAINT "transactions_loan_id_loans_id_fk" FOR
 ALTER TABLE "card_refunds" ADD CONSTRAINT "card_refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_loan_id_loans_id_fk" FOREIGN KEY ("loan_id") REFERENCES "public"."loans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_funding_method_id_funding_methods_id_fk" FOREIGN KEY ("funding_method_id") REFERENCES "public"."funding_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_customers_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referee_id_customers_id_fk" FOREIGN KEY ("referee_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "staff_actions_customer_id_index" ON "staff_actions" USING btree ("customer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "installation_one_row" ON "installation" USING btree ((true));--> statement-breakpoint
 CREATE INDEX "wakeups_work" ON "wakeups" USING btree ("work_at","id") WHERE work_at is not null;--> statement-breakpoint
 CREATE INDEX "wakeups_export" ON "wakeups" USING btree ("export_at","id") WHERE export_at is not null;--> statement-breakpoint
+CREATE INDEX "applications_customer_id_seq_index" ON "applications" USING btree ("customer_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_open_application" ON "applications" USING btree ("customer_id") WHERE status in ('approved', 'pending_review');--> statement-breakpoint
+CREATE INDEX "failed_tries_ends_at_index" ON "failed_tries" USING btree ("ends_at");--> statement-breakpoint
+CREATE INDEX "mailed_codes_holder_index" ON "mailed_codes" USING btree ("holder");--> statement-breakpoint
+CREATE INDEX "mailed_codes_expires_at_index" ON "mailed_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_ins_customer_id_index" ON "sign_ins" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "sign_ins_expires_at_index" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "bank_entries_waiting" ON "bank_entries" USING btree ("customer_id") WHERE file_id is null;--> statement-breakpoint
@@ -391,6 +456,8 @@ CREATE INDEX "bank_entries_file_id_customer_id_index" ON "bank_entries" USING bt
 CREATE INDEX "bank_entries_trace" ON "bank_entries" USING btree ("trace") WHERE trace is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "bank_entries_one_debit" ON "bank_entries" USING btree ("payment_id") WHERE kind = 'debit';--> statement-breakpoint
 CREATE INDEX "bank_notices_open" ON "bank_notices" USING btree ("seq") WHERE problem is not null and resolved_at is null;--> statement-breakpoint
+CREATE INDEX "customers_closed_by_email" ON "customers" USING btree ("email") WHERE closed_at is not null;--> statement-breakpoint
+CREATE INDEX "customers_closed_by_birth" ON "customers" USING btree ("dob") WHERE closed_at is not null;--> statement-breakpoint
 CREATE INDEX "due_date_changes_loan_id_index" ON "due_date_changes" USING btree ("loan_id");--> statement-breakpoint
 CREATE INDEX "funding_methods_customer_id_index" ON "funding_methods" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "loans_customer_id_index" ON "loans" USING btree ("customer_id");--> statement-breakpoint
@@ -398,6 +465,7 @@ CREATE INDEX "transactions_customer_id_seq_index" ON "transactions" USING btree 
 CREATE INDEX "card_refunds_unsent" ON "card_refunds" USING btree ("created_at") WHERE sent_at is null;--> statement-breakpoint
 CREATE INDEX "payments_customer_id_seq_index" ON "payments" USING btree ("customer_id","seq");--> statement-breakpoint
 CREATE INDEX "payments_open" ON "payments" USING btree ("customer_id") WHERE status in ('scheduled', 'processing');--> statement-breakpoint
+CREATE INDEX "referrals_referrer_id_index" ON "referrals" USING btree ("referrer_id");--> statement-breakpoint
 CREATE INDEX "support_messages_customer_id_seq_index" ON "support_messages" USING btree ("customer_id","seq");--> statement-breakpoint
 CREATE INDEX "support_messages_open" ON "support_messages" USING btree ("seq") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "outbox_waiting" ON "outbox" USING btree ("next_try_at","seq") WHERE next_try_at is not null;--> statement-breakpoint
