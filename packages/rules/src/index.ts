@@ -1,5 +1,6 @@
 export * from './business-days';
 export * from './days';
+export * from './decision';
 export * from './due-dates';
 export * from './lateness';
 export * from './money';

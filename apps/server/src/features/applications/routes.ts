@@ -1,3 +1,36 @@
+import { dayAt } from '@payday/rules/zones';
 import type { Handlers } from '../../http/routes';
+import { spendRate } from '../../security/rate-limits';
+import { zoneOf } from '../account/account';
+import { readAccount } from '../account/change';
+import { stateTerms } from '../states/tables';
+import { acceptOffer } from './accept';
+import { apply } from './apply';
+import { presentApplication } from './present';
+import { changeApplication, latestApplication } from './store';
 
-export const applicationRoutes: Handlers = {};
+export const applicationRoutes: Handlers = {
+  async 'GET /applications/latest'({ ctx, customerId, t }) {
+    // In this order, so that the account holds the bank account of an application just made.
+    const application = await latestApplication(ctx.db, customerId);
+    const account = await readAccount(ctx, customerId);
+    return {
+      today: dayAt(account.now, zoneOf(account)),
+      application: application && presentApplication(t, account, application),
+      states: await ctx.db.orm.select().from(stateTerms).orderBy(stateTerms.state),
+    };
+  },
+
+  async 'POST /applications'({ ctx, customerId, body, t }) {
+    await spendRate(ctx, 'applications', customerId);
+    const made = await changeApplication(ctx, customerId, (account, tx) =>
+      apply(ctx, tx, account, body),
+    );
+    return { application: presentApplication(t, made.account, made.application) };
+  },
+
+  async 'POST /applications/:id/accept'({ ctx, customerId, params, body, t }) {
+    const wish = { id: params.id, schedulePayment: body?.schedule_payment ?? false };
+    return { loan: await acceptOffer(ctx, customerId, wish, t) };
+  },
+};

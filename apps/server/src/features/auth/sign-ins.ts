@@ -1,4 +1,5 @@
 import { addSeconds, type Instant } from '@payday/rules/zones';
+import { and, eq, gt, ne } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Connection } from '../../db/database';
 import type { Caller } from '../../http/routes';
@@ -35,4 +36,23 @@ const FIND_CALLER = {
 export async function findCaller(ctx: Context, token: string): Promise<Caller | null> {
   const [caller] = await ctx.db.run<Caller>(FIND_CALLER, [hashToken(token), ctx.clock.now()]);
   return caller ?? null;
+}
+
+export async function endSignIn(db: Connection, tokenHash: string): Promise<void> {
+  await db.orm.delete(signIns).where(eq(signIns.token_hash, tokenHash));
+}
+
+export async function endSignIns(tx: Connection, customerId: string, except = ''): Promise<void> {
+  await tx.orm
+    .delete(signIns)
+    .where(and(eq(signIns.customer_id, customerId), ne(signIns.token_hash, except)));
+}
+
+export async function signedInByCodeSince(
+  db: Connection,
+  tokenHash: string,
+  since: Instant,
+): Promise<boolean> {
+  const recent = and(eq(signIns.by_code, true), gt(signIns.created_at, since));
+  return (await db.orm.$count(signIns, and(eq(signIns.token_hash, tokenHash), recent))) > 0;
 }

@@ -7,6 +7,18 @@ import { authUsers, customers, type CustomerRow } from './tables';
 
 export type NewCustomer = Pick<CustomerRow, 'email' | 'language'> & Partial<CustomerRow>;
 
+export async function createUser(
+  tx: Connection,
+  email: string,
+  passwordHash: string,
+): Promise<string> {
+  const rows = await tx.orm
+    .insert(authUsers)
+    .values({ email, password_hash: passwordHash })
+    .returning({ id: authUsers.id });
+  return only(rows).id;
+}
+
 /** Makes the sign-in and its customer, in the lowest tier unless told otherwise. */
 export async function createCustomer(
   tx: Connection,
@@ -14,19 +26,14 @@ export async function createCustomer(
   passwordHash: string,
   now: Instant,
 ): Promise<CustomerRow> {
-  const user = only(
-    await tx.orm
-      .insert(authUsers)
-      .values({ email: details.email, password_hash: passwordHash })
-      .returning({ id: authUsers.id }),
-  );
+  const userId = await createUser(tx, details.email, passwordHash);
   for (;;) {
     const [customer] = await tx.orm
       .insert(customers)
       .values({
         vip_tier_id: sql`(select id from ${vipTiers} order by rank limit 1)`,
         ...details,
-        auth_user_id: user.id,
+        auth_user_id: userId,
         referral_code: readableCode(8),
         created_at: now,
       })

@@ -1,0 +1,60 @@
+import { and, desc, eq, getTableColumns, inArray } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Connection } from '../../db/database';
+import type { Account } from '../account/account';
+import { changeAccountIn, type Change } from '../account/change';
+import type { Extras } from '../account/load';
+import { stateTerms, type StateTermsRow } from '../states/tables';
+import { applications, type ApplicationRow } from './tables';
+
+const { seq: _, ...columns } = getTableColumns(applications);
+
+export async function findApplication(db: Connection, id: string): Promise<ApplicationRow | null> {
+  const [row] = await db.orm.select(columns).from(applications).where(eq(applications.id, id));
+  return row ?? null;
+}
+
+export async function latestApplication(
+  db: Connection,
+  customerId: string,
+): Promise<ApplicationRow | null> {
+  const [row] = await db.orm
+    .select(columns)
+    .from(applications)
+    .where(eq(applications.customer_id, customerId))
+    .orderBy(desc(applications.seq))
+    .limit(1);
+  return row ?? null;
+}
+
+/** Ends an open offer or a pending review. */
+export async function withdrawOpenApplication(tx: Connection, customerId: string): Promise<void> {
+  const isOpen = inArray(applications.status, ['approved', 'pending_review']);
+  await tx.orm
+    .update(applications)
+    .set({ status: 'expired' })
+    .where(and(eq(applications.customer_id, customerId), isOpen));
+}
+
+/** Under the account's lock, saves the application that `change` gives, after the rows it points to. */
+export function changeApplication(
+  ctx: Context,
+  customerId: string,
+  change: Change<ApplicationRow>,
+  extras?: Extras,
+): Promise<{ account: Account; application: ApplicationRow }> {
+  return ctx.db.transaction(async (tx) => {
+    const { account, result } = await changeAccountIn(ctx, tx, customerId, change, extras);
+    await tx.orm
+      .insert(applications)
+      .values(result)
+      .onConflictDoUpdate({ target: applications.id, set: result });
+    return { account, application: result };
+  });
+}
+
+/** Null where the lender does not lend. */
+export async function termsOfState(db: Connection, state: string): Promise<StateTermsRow | null> {
+  const [row] = await db.orm.select().from(stateTerms).where(eq(stateTerms.state, state));
+  return row ?? null;
+}

@@ -1,0 +1,37 @@
+import { dateFaults } from '@payday/contract';
+import type { CatalogKey } from '@payday/locales';
+import { addMonths, paydaysBetween, withDayOfMonth, zoneOfState } from '@payday/rules';
+import { dayAt } from '@payday/rules/zones';
+import { Refusal } from '../../refusal';
+import { payScheduleOf, type Account } from '../account/account';
+import type { CustomerRow } from './tables';
+
+export type Details = Partial<CustomerRow> & { dob?: string; next_payday?: string };
+
+/** Twice a month, with both paydays on one day, would silently mean once a month. */
+function paydaysCoincide(account: Account): boolean {
+  const schedule = payScheduleOf(account);
+  if (!schedule?.second_payday_day) return false;
+  const month = withDayOfMonth(addMonths(schedule.next_payday, 1), 1);
+  const twoMonthsEnd = withDayOfMonth(addMonths(month, 1), 31);
+  return paydaysBetween(schedule, month, twoMonthsEnd).length <= 2;
+}
+
+/** Takes what the customer typed into their row, after the checks that need today's date. */
+export function applyDetails(account: Account, details: Details): void {
+  const { customer } = account;
+  const { pay_frequency, next_payday } = customer;
+  Object.assign(customer, details);
+
+  const payChanged =
+    customer.pay_frequency !== pay_frequency || customer.next_payday !== next_payday;
+  const stale = payChanged && details.second_payday_day === undefined;
+  if (stale || customer.pay_frequency !== 'semimonthly') customer.second_payday_day = null;
+
+  const today = dayAt(account.now, zoneOfState(customer.state));
+  const fields: Record<string, CatalogKey> = { ...dateFaults(details, today) };
+  // The stored payday is an anchor that falls into the past, and may be sent back as it is.
+  if (!payChanged) delete fields.next_payday;
+  if (paydaysCoincide(account)) fields.second_payday_day = 'field.second_payday';
+  if (Object.keys(fields).length > 0) throw new Refusal('invalid', { fields });
+}

@@ -1,0 +1,52 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Connection } from '../../db/database';
+import { Refusal } from '../../refusal';
+import { maskEmail } from '../customers/mask-email';
+import { customers, type CustomerRow } from '../customers/tables';
+import { referrals } from './tables';
+
+const unfunded = (refereeId: string): SQL | undefined =>
+  and(eq(referrals.referee_id, refereeId), eq(referrals.status, 'applied'));
+
+/** Gives the id of the customer whose code a sign-up for `email` has brought. */
+export async function findReferrer(db: Connection, code: string, email: string): Promise<string> {
+  const [referrer] = await db.orm.select().from(customers).where(eq(customers.referral_code, code));
+  if (referrer?.email === email) throw new Refusal('self_referral');
+  if (!referrer || referrer.closed_at) {
+    throw new Refusal('invalid', { fields: { referral_code: 'field.referral_code' } });
+  }
+  return referrer.id;
+}
+
+export async function recordReferral(
+  tx: Connection,
+  referrerId: string,
+  referee: CustomerRow,
+): Promise<void> {
+  await tx.orm.insert(referrals).values({
+    referrer_id: referrerId,
+    referee_id: referee.id,
+    referee_email_masked: maskEmail(referee.email),
+    status: 'applied',
+    created_at: referee.created_at,
+  });
+}
+
+export async function refuseSelfReferral(tx: Connection, referee: CustomerRow): Promise<void> {
+  const [referrer] = await tx.orm
+    .select({ email: customers.email, phone: customers.phone })
+    .from(referrals)
+    .innerJoin(customers, eq(customers.id, referrals.referrer_id))
+    .where(unfunded(referee.id));
+  if (referrer && (referrer.phone === referee.phone || referrer.email === referee.email)) {
+    throw new Refusal('self_referral');
+  }
+}
+
+export async function dropReferral(tx: Connection, refereeId: string): Promise<void> {
+  await tx.orm.delete(referrals).where(unfunded(refereeId));
+}
+
+export async function markReferralFunded(tx: Connection, refereeId: string): Promise<void> {
+  await tx.orm.update(referrals).set({ status: 'funded' }).where(unfunded(refereeId));
+}
