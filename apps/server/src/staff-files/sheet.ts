@@ -1,0 +1,161 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import { stringify } from 'csv-stringify/sync';
+import { basename } from 'node:path';
+import { KB, readText } from './disk';
+import { describeValue, type Faults } from './faults';
+import { fieldHeaded, readFields, type Fields, type ValuesOf } from './fields';
+
+export const MAX_SHEET_BYTES = 2048 * KB;
+export const MAX_SHEET_ROWS = 1000;
+const TITLE_ROWS = 20;
+const DELIMITERS = [',', ';', '\t', '|'];
+
+// Text that a spreadsheet would run gets an apostrophe. So does text that only looks guarded,
+// which lets the reader take exactly one apostrophe off again.
+const NEEDS_GUARD = /^'*[=+\-@＝＋－＠]/;
+const guard = (text: string): string => (NEEDS_GUARD.test(text) ? `'${text}` : text);
+const unguard = (text: string): string => (NEEDS_GUARD.test(text) ? text.replace(/^'/, '') : text);
+
+/** An empty row, or a rule drawn under the headings. */
+const isBlank = (cells: string[]): boolean => cells.every((text) => /^(:?-{3,}:?)?$/.test(text));
+
+interface Grid {
+  rows: string[][];
+  /** A quote was not closed in the row after the last of `rows`. */
+  broken: boolean;
+}
+
+function split(text: string, delimiter: string, to?: number): Grid {
+  const rows: string[][] = [];
+  try {
+    parse(text, {
+      delimiter,
+      to,
+      trim: true,
+      relax_quotes: true,
+      relax_column_count: true,
+      on_record(cells: string[]) {
+        rows.push(cells.map((value) => value.trim()));
+        return cells;
+      },
+    });
+    return { rows, broken: false };
+  } catch (error) {
+    if (error instanceof CsvError) return { rows, broken: true };
+    throw error;
+  }
+}
+
+interface Header {
+  delimiter: string;
+  index: number;
+  headings: string[];
+  /** The field of each column, where it is one of ours. */
+  names: (string | undefined)[];
+}
+
+/** The row near the top that holds most of our headings, with the delimiter that shows them. */
+function findHeader(text: string, fields: Fields): Header | undefined {
+  const known = ({ names }: Header): number => names.filter(Boolean).length;
+  return DELIMITERS.flatMap((delimiter) =>
+    split(text, delimiter, TITLE_ROWS).rows.map((headings, index) => {
+      const names = headings.map((heading) => fieldHeaded(fields, heading));
+      return { delimiter, index, headings, names };
+    }),
+  ).sort((a, b) => known(b) - known(a))[0];
+}
+
+function headerFaults({ names }: Header, fields: Fields): string[] {
+  return Object.entries(fields).flatMap(([name, { heading, cell }]) => {
+    const count = names.filter((found) => found === name).length;
+    if (count > 1) return [`The column "${heading}" appears ${count} times. Keep one.`];
+    const needed = !cell.safeParse('').success;
+    return count === 0 && needed ? [`The column "${heading}" is missing. Add it.`] : [];
+  });
+}
+
+export interface Sheet<Row> {
+  /** `place` is the file and the row's number in a spreadsheet. */
+  rows: { place: string; values: Row }[];
+  notes: string[];
+}
+
+function readRows<F extends Fields>(
+  file: string,
+  grid: Grid,
+  header: Header,
+  fields: F,
+  faults: Faults,
+): Sheet<ValuesOf<F>>['rows'] {
+  const placeOf = (index: number): string => `${file}, row ${index + 1}`;
+  const isHeader = (cells: string[]): boolean => cells.join() === header.headings.join();
+  const filled = [...grid.rows.entries()].filter(
+    ([index, cells]) => index > header.index && !isBlank(cells) && !isHeader(cells),
+  );
+  if (grid.broken) {
+    faults.add(
+      placeOf(grid.rows.length),
+      'A quotation mark (") is not closed. Close or remove it.',
+    );
+  } else if (filled.length === 0) {
+    faults.add(file, 'There is no row under the headings.');
+  }
+  if (filled.length > MAX_SHEET_ROWS) {
+    faults.add(file, `It has ${filled.length} rows, and the limit is ${MAX_SHEET_ROWS}.`);
+    return [];
+  }
+  const width = header.headings.findLastIndex(Boolean) + 1;
+  return filled.flatMap(([index, cells]) => {
+    const place = placeOf(index);
+    const stray = cells.slice(width).find(Boolean);
+    if (stray) {
+      const fix = `Give it a heading, or put quotation marks around the value that holds "${header.delimiter}".`;
+      faults.add(place, `${describeValue('A cell beyond the last column', stray)} ${fix}`);
+      return [];
+    }
+    const textOf = (name: string): string => unguard(cells[header.names.indexOf(name)] ?? '');
+    const values = readFields(fields, textOf, place, faults);
+    return values ? [{ place, values }] : [];
+  });
+}
+
+/** Reads a table however a spreadsheet saved it. Rows at fault are reported and left out. */
+export async function readSheet<F extends Fields>(
+  path: string,
+  fields: F,
+  faults: Faults,
+): Promise<Sheet<ValuesOf<F>>> {
+  const nothing = { rows: [], notes: [] };
+  const file = basename(path);
+  const text = await readText(path, MAX_SHEET_BYTES, faults);
+  if (text === null) return nothing;
+  const header = findHeader(text, fields);
+  if (!header?.names.some(Boolean)) {
+    const headings = Object.values(fields).map(({ heading }) => `"${heading}"`);
+    faults.add(file, `No headings in the first ${TITLE_ROWS} rows. Add: ${headings.join(', ')}.`);
+    return nothing;
+  }
+  const wrong = headerFaults(header, fields);
+  for (const fault of wrong) faults.add(`${file}, row ${header.index + 1}`, fault);
+  if (wrong.length > 0) return nothing;
+  const foreign = header.headings.filter((heading, column) => heading && !header.names[column]);
+  return {
+    rows: readRows(file, split(text, header.delimiter), header, fields, faults),
+    notes: foreign.map((heading) => `${file}: The column "${heading}" is not used.`),
+  };
+}
+
+/** CSV that Excel opens with its accents, and that `readSheet` reads back unchanged. */
+export function sheetText<F extends Fields>(
+  fields: F,
+  rows: Record<keyof F, string | number>[],
+): string {
+  const headings = Object.values(fields).map(({ heading }) => heading);
+  const records = rows.map((row) => Object.keys(fields).map((name) => row[name]));
+  return stringify([headings, ...records], {
+    bom: true,
+    record_delimiter: 'windows',
+    quoted_string: true,
+    cast: { string: guard },
+  });
+}
