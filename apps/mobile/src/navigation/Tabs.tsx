@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native';
 import { useHome } from '../api/queries';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { keepAppForOffline } from '../native/offlineCopy';
-import { later, useLaterScreens } from './later';
+import { later, useChunk } from './later';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
@@ -20,13 +20,15 @@ function TabPage({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function Tabs(): ReactElement {
-  // Once Home has its answer, the rest is fetched, so that Pay opens at once.
+  // Once Home has its answer the other screens are fetched, Pay and the due date first.
   const answered = useHome().isFetchedAfterMount;
-  useLaterScreens(answered);
+  const money = useChunk('money', answered);
+  const rest = useChunk('rest', answered && !money.isFetching);
+  const settled = answered && !money.isFetching && !rest.isFetching;
   // Only a customer has anything to read offline, so a visitor's data plan is spared the copy.
   useEffect(() => {
-    if (answered) keepAppForOffline();
-  }, [answered]);
+    if (settled) keepAppForOffline();
+  }, [settled]);
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

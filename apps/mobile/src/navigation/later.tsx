@@ -5,22 +5,37 @@ import { RequestFailed } from '../api/failure';
 import { Loaded, Screen } from '../components';
 import type { ScreenName } from './routes';
 
+// All screens but Welcome and Home. Metro moves what two chunks share into the first load, so
+// every screen that needs zod, the form kit or FlashList belongs in `rest`.
+const chunks = {
+  money: () => import('./moneyScreens'),
+  // The HTML renderer is as big as all of `rest`.
+  article: () => import('./articleScreens'),
+  rest: () => import('./laterScreens'),
+};
+
+type Chunk = keyof typeof chunks;
 type LaterName = Exclude<ScreenName, 'Welcome' | 'Home'>;
-type LaterScreens = Partial<Record<LaterName, ComponentType>>;
+type Screens = Partial<Record<LaterName, ComponentType>>;
 
-let loaded: LaterScreens | undefined;
+const CHUNK_OF: Partial<Record<LaterName, Chunk>> = {
+  Pay: 'money',
+  Receipt: 'money',
+  DueDate: 'money',
+  CantPay: 'money',
+};
 
-/** Fetches the other screens' code. It is a query so that a failure can be retried like any other. */
-export function useLaterScreens(enabled = true): UseQueryResult<LaterScreens> {
+const loaded: Partial<Record<Chunk, Screens>> = {};
+
+/** Fetches a chunk's code. It is a query so that a failure can be retried like any other. */
+export function useChunk(chunk: Chunk, enabled = true): UseQueryResult<Screens> {
   return useQuery({
-    queryKey: ['screens'],
-    queryFn: async (): Promise<LaterScreens> => {
-      loaded = await import('./laterScreens').catch(() => {
+    queryKey: ['screens', chunk],
+    queryFn: async (): Promise<Screens> =>
+      (loaded[chunk] = await chunks[chunk]().catch(() => {
         throw new RequestFailed({ kind: 'unreachable' });
-      });
-      return loaded;
-    },
-    enabled: enabled && !loaded,
+      })),
+    enabled: enabled && !loaded[chunk],
     // Offline it comes from the phone's bundle or the service worker.
     networkMode: 'always',
     refetchOnReconnect: true,
@@ -32,10 +47,11 @@ const made = new Map<LaterName, ComponentType>();
 
 /** A screen whose code is fetched after the first screen is drawn. */
 export function later(name: LaterName): ComponentType {
+  const chunk = CHUNK_OF[name] ?? 'rest';
   function LaterScreen(): ReactElement {
     const { t } = useTranslation();
-    const code = useLaterScreens();
-    const screen = (loaded ?? code.data)?.[name];
+    const code = useChunk(chunk);
+    const screen = (code.data ?? loaded[chunk])?.[name];
     if (screen) return createElement(screen);
     return (
       <Screen title={t('common.loading')}>
