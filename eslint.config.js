@@ -10,7 +10,7 @@ const TESTS = [
   '**/*.test.*',
   '**/*.spec.*',
   'e2e/**',
-  'apps/mobile/jest/**',
+  'apps/mobile/test/**',
   'apps/server/system/**',
 ];
 const inside = (root, names) => names.map((name) => `${root}/${name}`);

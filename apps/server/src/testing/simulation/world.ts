@@ -1,0 +1,85 @@
+// The simulation's own idea of time and of what each customer agreed to. It calls none of the rules.
+import type { TestCustomer, TestDemo } from '../demo';
+
+export const ZONES = {
+  MO: 'America/Chicago',
+  CA: 'America/Los_Angeles',
+  NY: 'America/New_York',
+  AZ: 'America/Phoenix',
+  HI: 'Pacific/Honolulu',
+};
+
+/** What the customer last agreed to for one payment. */
+export interface Consent {
+  most: number;
+  date: string;
+  methodId: string;
+  /** Made for a later day. */
+  scheduled: boolean;
+  cancelled: boolean;
+  /** Whether the simulation has seen the money being asked for. */
+  taken: boolean;
+}
+
+export interface Person extends TestCustomer {
+  zone: string;
+  graceDays: number;
+  consents: Map<string, Consent>;
+  /** Requests that can be sent again, as after a lost answer. */
+  repeats: (() => Promise<unknown>)[];
+  /** A hardship message that is not answered yet, and whether a late fee stood before it. */
+  plea: { id: string; feesBefore: number } | null;
+  steps: number;
+}
+
+export function plusDays(day: string, count: number): string {
+  return new Date(Date.parse(day) + count * 86_400_000).toISOString().slice(0, 10);
+}
+
+const formats = new Map(
+  Object.values(ZONES).map((timeZone) => [
+    timeZone,
+    new Intl.DateTimeFormat('sv', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+  ]),
+);
+
+export class World {
+  people: Person[] = [];
+  /** How often each thing really happened, to show that a run was not idle. */
+  readonly tally: Record<string, number> = {};
+  private state: number;
+
+  constructor(
+    readonly demo: TestDemo,
+    seed: number,
+  ) {
+    this.state = (seed % 2_147_483_646) + 1;
+  }
+
+  /** From `low` to `high`, both included. Park and Miller's generator, so a seed replays a run. */
+  between(low: number, high: number): number {
+    this.state = (this.state * 48_271) % 2_147_483_647;
+    return low + (this.state % (high - low + 1));
+  }
+
+  oneIn(times: number): boolean {
+    return this.between(1, times) === 1;
+  }
+
+  pick<T>(choices: readonly T[]): T | undefined {
+    return choices[this.between(0, Math.max(0, choices.length - 1))];
+  }
+
+  count(event: string): void {
+    this.tally[event] = (this.tally[event] ?? 0) + 1;
+  }
+
+  /** `YYYY-MM-DD HH:mm` in that zone. */
+  clockIn(zone: string): string {
+    return formats.get(zone)?.format(new Date(this.demo.ctx.clock.now())) ?? '';
+  }
+
+  todayIn(zone: string): string {
+    return this.clockIn(zone).slice(0, 10);
+  }
+}
