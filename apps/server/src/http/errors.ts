@@ -1,4 +1,4 @@
-import { ERROR_STATUS, type ErrorReply } from '@payday/contract';
+import { ERROR_STATUS, idempotencyKeyField, type ErrorReply } from '@payday/contract';
 import { fieldKeyOf, wordError, type CatalogKey } from '@payday/locales';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isOutage } from '../db/outage';
@@ -8,7 +8,10 @@ import { readerOf } from './routes';
 function refusalOfValidation(error: FastifyError, request: FastifyRequest): Refusal {
   if (error.validationContext === 'params') return new Refusal('not_found');
   const noBody = error.validationContext === 'body' && request.body === undefined;
-  if (noBody || error.validationContext === 'headers') return new Refusal('bad_request');
+  // Fastify checks headers last, but a missing key matters more than a wrong field.
+  const key = idempotencyKeyField.safeParse(request.headers['idempotency-key']);
+  const noKey = request.routeOptions.schema?.headers && !key.success;
+  if (noBody || noKey) return new Refusal('bad_request');
   const fields: Record<string, CatalogKey> = {};
   for (const issue of error.validation ?? []) {
     fields[issue.instancePath.slice(1) || 'body'] ??= fieldKeyOf(issue.message);
