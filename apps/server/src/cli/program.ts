@@ -20,6 +20,8 @@ export const STAFF_TOPICS = {
   bank: 'Write and read NACHA files',
   loan: "Show or mend a customer's loan",
   support: "Read and answer customers' messages",
+  application: 'Decide the applications that wait for review',
+  referral: 'List referrals, and record their rewards',
   states: 'Keep the table of states served, and their terms',
   tier: 'Keep the VIP tiers',
   content: 'Publish the FAQ and the blog',
