@@ -25,6 +25,10 @@ interface Grid {
   broken: boolean;
 }
 
+/** An unclosed quote swallows rows up to the next quote. A true quoted cell has its quotes doubled. */
+const ranOn = (value: string, text: string): boolean =>
+  value.startsWith('"') && value.includes('\n') && !text.includes(value.replaceAll('"', '""'));
+
 function split(text: string, delimiter: string, to?: number): Grid {
   const rows: string[][] = [];
   try {
@@ -39,7 +43,8 @@ function split(text: string, delimiter: string, to?: number): Grid {
         return cells;
       },
     });
-    return { rows, broken: false };
+    const runOn = rows.findIndex((cells) => cells.some((value) => ranOn(value, text)));
+    return runOn < 0 ? { rows, broken: false } : { rows: rows.slice(0, runOn), broken: true };
   } catch (error) {
     if (error instanceof CsvError) return { rows, broken: true };
     throw error;

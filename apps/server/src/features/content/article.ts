@@ -4,11 +4,11 @@ import type { PostRow } from './tables';
 
 // Text and links only. With no picture, frame or style, an article cannot load anything.
 const TAGS = [
-  ...['h2', 'h3', 'h4', 'p', 'br', 'hr', 'blockquote', 'ul', 'ol', 'li', 'pre', 'code'],
-  ...['a', 'strong', 'em', 'b', 'i', 'u', 's', 'del', 'sub', 'sup'],
+  ...['h2', 'h3', 'h4', 'p', 'div', 'br', 'hr', 'blockquote', 'ul', 'ol', 'li', 'pre', 'code'],
+  ...['a', 'span', 'strong', 'em', 'b', 'i', 'u', 's', 'del', 'sub', 'sup'],
   ...['table', 'thead', 'tbody', 'tr', 'th', 'td'],
 ];
-const RENAMED = { h1: 'h2', h5: 'h4', h6: 'h4', div: 'p' };
+const RENAMED = { h1: 'h2', h5: 'h4', h6: 'h4' };
 const WORTH_A_NOTE = /^(img|picture|svg|video|audio|iframe|object|embed|form|script|style|link)$/;
 const WHOLE_LINK = /^(https?:\/\/|mailto:|tel:)/i;
 

@@ -1,0 +1,184 @@
+import { ERROR_CODES, LANGUAGES, MEMO_CODES } from '@payday/contract/codes';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import ts from 'typescript';
+import { describe, expect, it } from 'vitest';
+import { FORMATTERS } from './formats';
+import { CATALOGS } from './translator';
+
+const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
+const NOT_PRODUCT = /^(\.|(node_modules|dist|jest|system|testing)$)|\.(test|spec)\./;
+const FILE_NAME = /\.(csv|html|ics|js|json|md|png|txt)$/;
+const PLURAL = /_(zero|one|other)$/;
+const PLACEHOLDER = /\{\{(.*?)\}\}/g;
+
+/** Words that are the same in both languages. A sentence made only of them may be too. */
+const SAME_IN_SPANISH = ['apr', 'blog', 'cvc', 'no', 'total', 'vip'];
+const PLACE_NAME = /^state\.[A-Z]{2}$/;
+
+/** What the Spanish must not say, and what to write instead. */
+const FALSE_FRIENDS: [RegExp, string][] = [
+  [/\b(equilibrio|balance)s?\b/i, 'saldo'],
+  [/\b(aplicar|aplique|aplicante)\b|\b(su|una|nueva) aplicación\b/i, 'solicitar, solicitud'],
+  [/\b(el|del|al|monto) principal\b/i, 'capital'],
+  [/\bavances?\b/i, 'adelanto'],
+  [/\bsoporte\b/i, 'atención al cliente'],
+  [/\b(quincena|bisemanal)/i, 'cada dos semanas, or dos veces al mes'],
+  [/\bcancel\S* (el|su|un|este) (préstamo|adelanto|saldo)\b/i, 'pagar, or anular'],
+  [/\b(deuda|préstamo|adelanto) (fue |está )?(cancelad|perdonad)/i, 'dado de baja como pérdida'],
+  [/\bfecha de pago\b/i, 'día de pago, fecha de vencimiento, or fecha del pago'],
+  [/\bsolicitud (fue |ha sido )?rechazada/i, 'denegada'],
+  [/\btarjeta (fue |ha sido )?denegada/i, 'rechazada'],
+  [/\b(TAE|CAT)\b/, 'APR'],
+  [/\b(tarifa|recargo)/i, 'cargo'],
+  [/(?<!\p{L})(tú|tus?|tienes|puedes|quieres|debes)(?!\p{L})/iu, 'usted'],
+];
+
+function flatten(tree: object, prefix = ''): [string, string][] {
+  return Object.entries(tree).flatMap(([name, value]) =>
+    typeof value === 'string' ? [[prefix + name, value]] : flatten(value, `${prefix}${name}.`),
+  );
+}
+
+const sentences = { en: new Map(flatten(CATALOGS.en)), es: new Map(flatten(CATALOGS.es)) };
+const pairs = [...sentences.en].map(([key, en]) => ({ key, en, es: sentences.es.get(key) ?? '' }));
+const keys = new Set(pairs.map(({ key }) => key.replace(PLURAL, '')));
+const groups = new Set(Object.keys(CATALOGS.en));
+
+const keysWhere = (test: (pair: (typeof pairs)[number]) => boolean) =>
+  pairs.filter(test).map(({ key }) => key);
+const placeholdersOf = (text: string) =>
+  [...new Set([...text.matchAll(PLACEHOLDER)].map(([, inner]) => inner.replace(/ /g, '')))].sort();
+const wordsOf = (text: string) => text.replace(PLACEHOLDER, '_');
+
+function sourceFiles(folder: string): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_PRODUCT.test(name))
+    .flatMap((entry) => {
+      const path = join(folder, entry.name);
+      if (entry.isDirectory()) return sourceFiles(path);
+      return /\.tsx?$/.test(path) ? [path] : [];
+    });
+}
+
+/**
+ * The keys that source names, as patterns: `memo.${code}` names every key under `memo`.
+ * Build settings have no translator, and read a catalog as in `en.group.key`.
+ */
+function keysNamedIn(source: string, file: string): RegExp[] {
+  const named: RegExp[] = [];
+  const note = (node: ts.Node, parts: string[]) => {
+    const { parent } = node;
+    const isAsked =
+      ts.isCallExpression(parent) &&
+      parent.arguments[0] === node &&
+      /(^|\.)t$/.test(parent.expression.getText());
+    const [, group = ''] = /^(\w+)\./.exec(parts[0]) ?? [];
+    const text = parts.join('');
+    const isInGroup = groups.has(group) && !FILE_NAME.test(text);
+    if (group && /^[\w.]*$/.test(text) && (isAsked || isInGroup)) {
+      named.push(new RegExp(`^${parts.map((part) => part.replaceAll('.', '\\.')).join('.+')}$`));
+    }
+  };
+  const visit = (node: ts.Node) => {
+    if (ts.isStringLiteralLike(node) && !node.text.endsWith('.')) note(node, [node.text]);
+    if (ts.isTemplateExpression(node)) {
+      note(node, [node.head.text, ...node.templateSpans.map(({ literal }) => literal.text)]);
+    }
+    if (ts.isPropertyAccessExpression(node) && !ts.isPropertyAccessExpression(node.parent)) {
+      const [, key] = /^(?:en|es)\.(.+)/.exec(node.getText()) ?? [];
+      if (key) note(node, [key]);
+    }
+    ts.forEachChild(node, visit);
+  };
+  visit(ts.createSourceFile(file, source, ts.ScriptTarget.Latest, true));
+  return named;
+}
+
+describe('the two catalogs', () => {
+  it('have the same keys', () => {
+    expect([...sentences.es.keys()].sort()).toEqual([...sentences.en.keys()].sort());
+  });
+
+  it('have no blank sentence, and none with space around it', () => {
+    const isTidy = (text: string) => text !== '' && text === text.trim();
+    expect(keysWhere(({ en, es }) => !isTidy(en) || !isTidy(es))).toEqual([]);
+  });
+
+  it('have both forms of every plural', () => {
+    const has = (key: string, form: string) => sentences.en.has(key.replace(PLURAL, form));
+    expect(
+      keysWhere(({ key }) => PLURAL.test(key) && !(has(key, '_one') && has(key, '_other'))),
+    ).toEqual([]);
+  });
+
+  it('have the same placeholders, with the same formatters', () => {
+    expect(
+      keysWhere(({ en, es }) => placeholdersOf(en).join(' ') !== placeholdersOf(es).join(' ')),
+    ).toEqual([]);
+  });
+
+  it.each(LANGUAGES)('have only whole placeholders and known formatters in %s', (language) => {
+    const known = new RegExp(`^\\w+(,(${Object.keys(FORMATTERS).join('|')}))?$`);
+    const isSound = (text: string) =>
+      !/[{}]/.test(wordsOf(text)) && placeholdersOf(text).every((inner) => known.test(inner));
+    expect(keysWhere((pair) => !isSound(pair[language]))).toEqual([]);
+  });
+
+  it('word every error code and every history memo', () => {
+    const needed = [
+      ...ERROR_CODES.map((code) => `error.${code}`),
+      ...MEMO_CODES.map((code) => `memo.${code}`),
+    ];
+    expect(needed.filter((key) => !keys.has(key))).toEqual([]);
+  });
+});
+
+describe('the Spanish', () => {
+  it('is never the English left as it was', () => {
+    const needsTranslating = (text: string) =>
+      (wordsOf(text).match(/\p{L}{2,}/gu) ?? []).some(
+        (word) => !SAME_IN_SPANISH.includes(word.toLowerCase()),
+      );
+    const same = keysWhere(({ en, es }) => en === es && needsTranslating(en));
+    expect(same.filter((key) => !PLACE_NAME.test(key))).toEqual([]);
+  });
+
+  it.each(FALSE_FRIENDS)('avoids %s in favour of %s', (pattern) => {
+    expect(keysWhere(({ es }) => pattern.test(wordsOf(es)))).toEqual([]);
+  });
+
+  it('calls the balance Saldo', () => {
+    const translations = pairs.filter(({ en }) => en === 'Balance').map(({ es }) => es);
+    expect(new Set(translations)).toEqual(new Set(['Saldo']));
+  });
+
+  it('opens each question and exclamation', () => {
+    const isPaired = (text: string, [open, close]: string) =>
+      text.split(open).length === text.split(close).length;
+    expect(keysWhere(({ es }) => !isPaired(es, '¿?') || !isPaired(es, '¡!'))).toEqual([]);
+  });
+});
+
+describe('the source', () => {
+  const named = ['apps', 'packages']
+    .flatMap((folder) => sourceFiles(join(ROOT, folder)))
+    .flatMap((file) =>
+      keysNamedIn(readFileSync(file, 'utf8'), file).map((pattern) => ({ file, pattern })),
+    );
+
+  it('is searched for literals and templates, but not comments', () => {
+    const sample = "t('nowhere.key'); t(`memo.${code}.x`); open('file.txt'); // t('error.invalid')";
+    expect(keysNamedIn(sample, 'sample.ts')).toEqual([/^nowhere\.key$/, /^memo\..+\.x$/]);
+  });
+
+  it('uses every key', () => {
+    expect([...keys].filter((key) => !named.some(({ pattern }) => pattern.test(key)))).toEqual([]);
+  });
+
+  it('names no key that is absent', () => {
+    const all = [...keys];
+    expect(named.filter(({ pattern }) => !all.some((key) => pattern.test(key)))).toEqual([]);
+  });
+});
