@@ -1,0 +1,159 @@
+import { settlementDay, type Day } from '@payday/rules';
+import { dayAt } from '@payday/rules/zones';
+import { eq, inArray } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context';
+import type { Connection } from '../../db/database';
+import { writeRows } from '../../db/json-rows';
+import { byId, type Account } from '../account/account';
+import { changeAccountsIn } from '../account/change';
+import { accountsDue, isolatingFaults } from '../account/sweep';
+import { fundingMethods, type MethodRow } from '../funding/tables';
+import { holdLoan } from '../loans/hold';
+import { takeDueDebits } from '../payments/send-debits';
+import { changeAccountsOf, entryBatches, idsOf, readEntries, type EntryKey } from './entry-batches';
+import { inBankTurn, isCollecting, Overtaken } from './file-lock';
+import {
+  bankEntries,
+  bankNotices,
+  type BankEntryRow,
+  type BankFileRow,
+  type QueuedBankEntry,
+} from './tables';
+
+export const fundsFailuresOf = ({ customer }: Account): string =>
+  customer.funds_streak?.method_ids.join() ?? '';
+
+/** The first business day after today at the lender. */
+export function nextSettlementDay(ctx: Context, now: string): Day {
+  const today = dayAt(now, ctx.settings.lender.zone);
+  return settlementDay(today, today);
+}
+
+/** An account number that cannot be read stops this customer now, rather than the whole file later. */
+function requireReadable(ctx: Context, method: MethodRow): void {
+  ctx.vault.open('account_number', method.processor_ref);
+}
+
+function debitsOf(ctx: Context, account: Account, file: BankFileRow): QueuedBankEntry[] {
+  return takeDueDebits(account).map((payment) => {
+    requireReadable(ctx, byId(account.methods, payment.funding_method_id));
+    const { customer_id, funding_method_id, loan_id, amount_cents, settles_on } = payment;
+    // It must not settle while its file may never be written. `finishFile` gives the day.
+    payment.settles_on = null;
+    return {
+      id: randomUUID(),
+      kind: 'debit',
+      customer_id,
+      funding_method_id,
+      loan_id,
+      payment_id: payment.id,
+      amount_cents,
+      created_at: account.now,
+      file_id: file.id,
+      effective_date: settles_on,
+      funds_failures: fundsFailuresOf(account),
+    };
+  });
+}
+
+async function takeDebits(
+  ctx: Context,
+  tx: Connection,
+  file: BankFileRow,
+  customerIds: string[],
+): Promise<number> {
+  const taken = await changeAccountsIn(ctx, tx, customerIds, (a) => debitsOf(ctx, a, file));
+  const rows = taken.flatMap(({ result }) => result);
+  await writeRows(tx, [{ table: bankEntries, rows }]);
+  return rows.length;
+}
+
+/** A credit to an account that is known to be closed would only come back, so staff get it now. */
+async function stillApplies(
+  ctx: Context,
+  tx: Connection,
+  account: Account,
+  entry: BankEntryRow,
+): Promise<boolean> {
+  const where = eq(fundingMethods.id, entry.funding_method_id);
+  const loaded = account.methods.filter(({ id }) => id === entry.funding_method_id);
+  const methods = loaded[0] ? loaded : await tx.orm.select().from(fundingMethods).where(where);
+  const method = byId(methods, entry.funding_method_id);
+  requireReadable(ctx, method);
+  if (entry.kind === 'test') return method.status === 'verifying';
+  const loan = entry.kind === 'advance' && account.loans.find(({ id }) => id === entry.loan_id);
+  if (loan && loan.on_hold) return false;
+  if (method.fault !== 'unusable') return true;
+  if (loan) holdLoan(account, loan);
+  await tx.orm.insert(bankNotices).values({
+    fingerprint: entry.id,
+    source: `a queued ${entry.kind}`,
+    amount_cents: entry.amount_cents,
+    last4: method.last4,
+    customer_id: entry.customer_id,
+    problem: 'not_sent',
+    created_at: account.now,
+  });
+  return false;
+}
+
+async function takeQueued(
+  ctx: Context,
+  tx: Connection,
+  file: BankFileRow,
+  keys: EntryKey[],
+): Promise<number> {
+  const waiting = (await readEntries(tx, keys)).filter((entry) => !entry.file_id);
+  const [taken, dropped]: [BankEntryRow[], BankEntryRow[]] = [[], []];
+  await changeAccountsOf(ctx, tx, waiting, async (account, entry) => {
+    ((await stillApplies(ctx, tx, account, entry)) ? taken : dropped).push(entry);
+  });
+  await tx.orm.delete(bankEntries).where(inArray(bankEntries.id, idsOf(dropped)));
+  await tx.orm
+    .update(bankEntries)
+    .set({ file_id: file.id, effective_date: nextSettlementDay(ctx, ctx.clock.now()) })
+    .where(inArray(bankEntries.id, idsOf(taken)));
+  return taken.length;
+}
+
+/** Puts all that is due into the file, a batch of customers at a time. */
+export async function collectEntries(
+  ctx: Context,
+  file: BankFileRow,
+  progress: (entries: number) => void,
+): Promise<{ entries: number; skipped: string[] }> {
+  const skipped = new Set<string>();
+  let entries = 0;
+
+  async function take(
+    customerIds: string[],
+    work: (tx: Connection, ids: string[]) => Promise<number>,
+  ): Promise<void> {
+    const outcomes = await isolatingFaults(ctx, customerIds, (ids) =>
+      inBankTurn(ctx, async (tx) => [
+        (await isCollecting(tx, file)) ? { ids, count: await work(tx, ids) } : null,
+      ]),
+    );
+    const missed = new Set(customerIds);
+    for (const outcome of outcomes) {
+      if (!outcome) throw new Overtaken();
+      entries += outcome.count;
+      for (const id of outcome.ids) missed.delete(id);
+    }
+    for (const id of missed) skipped.add(id);
+    progress(entries);
+  }
+
+  // Credits first: an advance that cannot be sent holds its loan, and so stops its debits.
+  for await (const keys of entryBatches(ctx, null)) {
+    await take([...new Set(keys.map((key) => key.customer_id))], (tx, ids) => {
+      const theirs = keys.filter((key) => ids.includes(key.customer_id));
+      return takeQueued(ctx, tx, file, theirs);
+    });
+  }
+  for await (const customerIds of accountsDue(ctx, 'export_at')) {
+    await take(customerIds, (tx, ids) => takeDebits(ctx, tx, file, ids));
+  }
+  return { entries, skipped: [...skipped] };
+}

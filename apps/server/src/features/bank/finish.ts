@@ -1,0 +1,56 @@
+import { addBusinessDays, laterOf, settlementDay } from '@payday/rules';
+import { dayAt, endOfDay, type Instant } from '@payday/rules/zones';
+import { eq, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import type { Context } from '../../context';
+import { only } from '../../db/database';
+import { byId, type Account } from '../account/account';
+import { changeAccountsOf, entryBatches, readEntries } from './entry-batches';
+import { bankFiles, type BankEntryRow, type BankFileRow } from './tables';
+
+const VERIFYING_DAYS = 3;
+
+/** Days count from when the file was really written. A bank settles a stale date on the next it can. */
+function startClock(ctx: Context, account: Account, entry: BankEntryRow, written: Instant): void {
+  if (entry.kind === 'test') {
+    const { zone } = ctx.settings.lender;
+    const method = account.methods.find(({ id }) => id === entry.funding_method_id);
+    if (method?.status !== 'verifying') return;
+    method.verifies_at ??= endOfDay(addBusinessDays(dayAt(written, zone), VERIFYING_DAYS), zone);
+    return;
+  }
+  const payment = account.payments.find(({ id }) => id === entry.payment_id);
+  if (payment?.status !== 'processing') return;
+  const sentOn = dayAt(written, byId(account.loans, payment.loan_id).zone);
+  const earliest = settlementDay(payment.scheduled_for, sentOn);
+  payment.settles_on ??= laterOf(earliest, entry.effective_date ?? earliest);
+}
+
+/** For a file that has been written. Running it again is harmless. */
+export async function finishFile(
+  ctx: Context,
+  file: BankFileRow,
+  progress: (entries: number) => void,
+): Promise<BankFileRow> {
+  const now = ctx.clock.now();
+  const update = async (values: PgUpdateSetSource<typeof bankFiles>) =>
+    only(
+      await ctx.db.orm.update(bankFiles).set(values).where(eq(bankFiles.id, file.id)).returning(),
+    );
+  const { written_at } = await update({
+    status: 'written',
+    draft_path: null,
+    written_at: sql`coalesce(written_at, ${now})`,
+  });
+  let done = 0;
+  for await (const keys of entryBatches(ctx, file.id)) {
+    await ctx.db.transaction(async (tx) => {
+      const timed = (await readEntries(tx, keys)).filter((e) => ['debit', 'test'].includes(e.kind));
+      await changeAccountsOf(ctx, tx, timed, (account, entry) =>
+        startClock(ctx, account, entry, written_at ?? now),
+      );
+    });
+    progress((done += keys.length));
+  }
+  return update({ status: 'finished' });
+}
