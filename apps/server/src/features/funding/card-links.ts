@@ -17,8 +17,8 @@ const LINK_SECONDS = 15 * 60;
 
 /** The page leads back to our own app and nowhere else. */
 function checkReturnUrl({ appScheme, demo }: Settings, origin: string, text: string): string {
-  const url = URL.canParse(text) ? new URL(text) : null;
-  const starts = [`${origin}/`, `${appScheme}:`, ...(demo ? ['exp://'] : [])];
+  const [url, own] = [text, origin].map((given) => (URL.canParse(given) ? new URL(given) : null));
+  const starts = [`${own?.origin}/`, `${appScheme}:`, ...(demo ? ['exp://'] : [])];
   if (url && starts.some((start) => url.href.startsWith(start))) return url.href;
   throw new Refusal('invalid', { fields: { return_url: 'field.invalid' } });
 }
