@@ -20,7 +20,6 @@ const after = (minutes) => demo.at(addSeconds(TEST_START, minutes * 60));
 const signUp = (email, password = PASSWORD) => demo.as()('POST /auth/signup', { email, password });
 const signIn = (email, password = PASSWORD) => demo.as()('POST /auth/signin', { email, password });
 const byCode = (email, code?) => demo.as()('POST /auth/code', { email, code });
-const another = (code) => (code === '000000' ? '000001' : '000000');
 
 async function statuses(count, request) {
   const seen: number[] = [];
@@ -227,7 +226,7 @@ describe('the profile', () => {
     const asked = await send('PATCH /profile', { email });
     expect(asked.body.customer).toMatchObject({ email: old, pending_email: email });
     const code = await codeAt(demo, email);
-    const wrong = await send('POST /profile/email', { code: another(code) });
+    const wrong = await send('POST /profile/email', { code: '000000' });
     expect(wrong.body.error?.code).toBe('wrong_credentials');
 
     const done = await send('POST /profile/email', { code });
