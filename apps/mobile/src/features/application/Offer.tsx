@@ -14,7 +14,6 @@ import {
   Checkbox,
   FailureNotice,
   Loaded,
-  Notice,
   OfflineNotice,
   Pills,
   Screen,
@@ -54,7 +53,7 @@ function OfferTerms({
       openTab('Home');
       void refreshAccount();
     },
-    // The offer may have lapsed or changed since it was read.
+    // The offer may have lapsed since it was read.
     onError: (error) => refusalCode(error) && void refreshAccount(),
   });
   const headline = t('offer.approved', { amount: terms.offered_cents });
@@ -96,11 +95,7 @@ function OfferTerms({
           })}
         </Text>
       </Card>
-      {refusalCode(accept.error) === 'quote_changed' ? (
-        <Notice kind="warning" message={t('offer.changed')} />
-      ) : (
-        <FailureNotice error={accept.error} onRetry={() => accept.mutate()} />
-      )}
+      <FailureNotice error={accept.error} onRetry={() => accept.mutate()} />
       <OfflineNotice />
       <Button
         label={t('offer.accept', { amount: terms.offered_cents })}
