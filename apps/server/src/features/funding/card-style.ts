@@ -21,7 +21,8 @@ h2 { font-size: 1rem; }
 .alert strong, .error { color: var(--error); }
 .demo { padding: 12px 16px; border-radius: 16px; background: var(--tint); }
 .pair { display: grid; gap: 16px 12px; grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr)); }
-label { display: block; margin-bottom: 6px; font-size: .875rem; font-weight: 600; }
+.pair > div { display: grid; grid-row: span 3; grid-template-rows: subgrid; gap: 0; }
+label { display: block; align-self: end; margin-bottom: 6px; font-size: .875rem; font-weight: 600; }
 input, button { width: 100%; min-height: 48px; border-radius: 12px; font: inherit; }
 input { padding: 0 12px; border: 1px solid var(--muted); background: var(--card); color: inherit; }
 input, dt { font-variant-numeric: tabular-nums; }
