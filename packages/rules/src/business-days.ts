@@ -1,18 +1,12 @@
 import { allForYear } from '@18f/us-federal-holidays';
 import { addDays, weekdayOf, type Day } from './days';
+import { remembering } from './remembering';
 
-const closedByYear = new Map<number, Set<Day>>();
-
-function holidaysOf(year: number): Set<Day> {
-  let closed = closedByYear.get(year);
-  if (!closed) {
-    // Unlike federal offices, the Federal Reserve stays open on the Friday before a Saturday holiday.
-    const holidays = allForYear(year, { shiftSaturdayHolidays: false, shiftSundayHolidays: true });
-    closed = new Set(holidays.map((holiday) => holiday.dateString));
-    closedByYear.set(year, closed);
-  }
-  return closed;
-}
+const holidaysOf = remembering((year: number): ReadonlySet<Day> => {
+  // Unlike federal offices, the Federal Reserve stays open on the Friday before a Saturday holiday.
+  const holidays = allForYear(year, { shiftSaturdayHolidays: false, shiftSundayHolidays: true });
+  return new Set(holidays.map((holiday) => holiday.dateString));
+});
 
 export function isBusinessDay(day: Day): boolean {
   return weekdayOf(day) % 6 !== 0 && !holidaysOf(Number(day.slice(0, 4))).has(day);

@@ -1,5 +1,6 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { remembering } from './remembering';
 
 dayjs.extend(utc);
 
@@ -14,19 +15,25 @@ export function isDay(text: string): boolean {
   return /^(19|20|21)\d\d-\d\d-\d\d$/.test(text) && close(open(text)) === text;
 }
 
-export const addDays = (day: Day, count: number): Day => close(open(day).add(count, 'day'));
+export const addDays = remembering((day: Day, count: number): Day =>
+  close(open(day).add(count, 'day')),
+);
 
 /** Keeps the day of the month, cut to the month's end. */
-export const addMonths = (day: Day, count: number): Day => close(open(day).add(count, 'month'));
+export const addMonths = remembering((day: Day, count: number): Day =>
+  close(open(day).add(count, 'month')),
+);
 
-export const daysBetween = (from: Day, to: Day): number => open(to).diff(open(from), 'day');
+export const daysBetween = remembering((from: Day, to: Day): number =>
+  open(to).diff(open(from), 'day'),
+);
 
 /** 0 is Sunday. */
-export const weekdayOf = (day: Day): number => open(day).day();
+export const weekdayOf = remembering((day: Day): number => open(day).day());
 
 export const dayOfMonth = (day: Day): number => Number(day.slice(8));
 
-export const daysInMonth = (day: Day): number => open(day).daysInMonth();
+export const daysInMonth = remembering((day: Day): number => open(day).daysInMonth());
 
 /** That day of the same month, cut to the month's end. */
 export function withDayOfMonth(day: Day, date: number): Day {

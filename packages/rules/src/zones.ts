@@ -1,5 +1,6 @@
 // For the server only: Hermes lacks the Intl features used here, and the phone's clock decides nothing.
 import { addDays, type Day } from './days';
+import { remembering } from './remembering';
 import { CENTRAL } from './states';
 
 /** A moment, as `toISOString` writes it. Two of them compare correctly as strings. */
@@ -12,45 +13,37 @@ export interface WallTime {
 }
 
 const HOUR_MS = 3_600_000;
-const formats = new Map<string, Intl.DateTimeFormat>();
-const offsets = new Map<string, number>();
 
-function askOffset(ms: number, zone: string): number {
-  let format = formats.get(zone);
-  if (!format) {
-    format = new Intl.DateTimeFormat('en-US', { timeZone: zone, timeZoneName: 'longOffset' });
-    formats.set(zone, format);
-  }
+const offsetFormat = remembering(
+  (zone: string) =>
+    new Intl.DateTimeFormat('en-US', { timeZone: zone, timeZoneName: 'longOffset' }),
+);
+
+const offsetInHour = remembering((hour: number, zone: string): number => {
   const [, sign = '+', hours = '0', minutes = '0'] =
-    /GMT([+-])(\d\d):(\d\d)/.exec(format.format(ms)) ?? [];
+    /GMT([+-])(\d\d):(\d\d)/.exec(offsetFormat(zone).format(hour * HOUR_MS)) ?? [];
   return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) * 60_000;
-}
+});
 
 /** US clocks change on the hour, so Intl, which is slow, is asked once for each hour. */
-function offsetAt(ms: number, zone: string): number {
-  const key = `${zone}${Math.floor(ms / HOUR_MS)}`;
-  let offset = offsets.get(key);
-  if (offset === undefined) {
-    if (offsets.size > 10_000) offsets.clear();
-    offset = askOffset(ms, zone);
-    offsets.set(key, offset);
-  }
-  return offset;
-}
+const offsetAt = (ms: number, zone: string): number => offsetInHour(Math.floor(ms / HOUR_MS), zone);
 
-export function wallTimeAt(instant: Instant, zone: string): WallTime {
-  const ms = Date.parse(instant);
+const wallTimeInMinute = remembering((minute: string, zone: string): Readonly<WallTime> => {
+  const ms = Date.parse(`${minute}Z`);
   const shifted = new Date(ms + offsetAt(ms, zone)).toISOString();
   return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
-}
+});
+
+export const wallTimeAt = (instant: Instant, zone: string): Readonly<WallTime> =>
+  wallTimeInMinute(instant.slice(0, 16), zone);
 
 export const dayAt = (instant: Instant, zone: string): Day => wallTimeAt(instant, zone).date;
 
-export function instantOf(day: Day, time: string, zone: string): Instant {
+export const instantOf = remembering((day: Day, time: string, zone: string): Instant => {
   const asUtc = Date.parse(`${day}T${time}:00Z`);
   const guess = asUtc - offsetAt(asUtc, zone);
   return new Date(asUtc - offsetAt(guess, zone)).toISOString();
-}
+});
 
 /** The midnight at which `day` has ended. */
 export const endOfDay = (day: Day, zone: string): Instant =>

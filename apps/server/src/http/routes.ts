@@ -76,6 +76,12 @@ function schemaOf(endpoint: Endpoint): FastifySchema {
   };
 }
 
+/** Checks and cuts a reply with code that zod writes for its schema, when the first is sent. */
+function compileReply({ schema }: { schema: FastifySchema }): (data: unknown) => string {
+  let compiled: z.ZodType | undefined;
+  return (data) => JSON.stringify((compiled ??= z.compile(schema as z.ZodType)).parse(data));
+}
+
 export function serveEndpoints(
   app: FastifyInstance,
   ctx: Context,
@@ -96,14 +102,18 @@ export function serveEndpoints(
       method,
       url: API_PREFIX + path,
       schema: schemaOf(endpoint),
+      serializerCompiler: compileReply,
       onRequest: endpoint.open ? [] : [requireCaller],
       handler(request, reply) {
         const { params, query, body, caller } = request;
+        const { language, t } = readerOf(request);
         const key = request.headers['idempotency-key'];
         reply.code(statusOf(endpoint)).header('cache-control', 'no-store');
         return handle({
-          ...caller,
-          ...readerOf(request),
+          customerId: caller?.customerId,
+          tokenHash: caller?.tokenHash,
+          language,
+          t,
           ctx,
           params,
           query,

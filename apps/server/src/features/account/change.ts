@@ -1,17 +1,20 @@
 import type { Context } from '../../context';
 import type { Connection } from '../../db/database';
+import { gathering } from '../../db/gathering';
 import { found } from '../../refusal';
 import type { Account } from './account';
-import { loadAccounts, type Extras } from './load';
+import { loadAccounts, type Extras, type Wanted } from './load';
 import { reconcile, refreshStatuses } from './reconcile';
 import { trackChanges } from './save';
 
 // The customer's row stands for their loans, payments and methods, and for what spans them.
-const LOCK_ONE = {
-  name: 'lock_account',
-  text: 'select from customers where id = $1 for no key update',
+// The inner select hides the list's length, for which PostgreSQL would plan afresh on every call.
+const LOCK = {
+  name: 'lock_accounts',
+  text: `select id from customers where id = any((select $1::uuid[])::uuid[])
+    order by id for no key update`,
 };
-const LOCK_MANY = 'select id from customers where id = any($1) order by id for no key update';
+const LOCK_FREE = { name: 'lock_free_accounts', text: `${LOCK.text} skip locked` };
 
 export type Change<T> = (account: Account, tx: Connection) => T | Promise<T>;
 
@@ -20,23 +23,54 @@ export interface Changed<T> {
   result: T;
 }
 
+const readOpen = gathering<Wanted, Account | null>((ctx, wanted) =>
+  loadAccounts(ctx.db, wanted, ctx.clock),
+);
+
 /** The account as it stands, without a lock. */
 export async function readAccount(
   ctx: Context,
   customerId: string,
   extras?: Extras,
 ): Promise<Account> {
-  const account = found((await loadAccounts(ctx.db, customerId, ctx.clock, extras))[0]);
+  const wanted = { customerId, ...extras };
+  const account = found(
+    wanted.whole
+      ? (await loadAccounts(ctx.db, [wanted], ctx.clock))[0]
+      : await readOpen(ctx, wanted),
+  );
   refreshStatuses(account);
   return account;
+}
+
+/**
+ * In the order asked for. Null stands for a customer who is unknown, was named earlier in the
+ * list, or, with `skipLocked`, is busy.
+ */
+export async function lockAccounts(
+  ctx: Context,
+  tx: Connection,
+  wanted: Wanted[],
+  { skipLocked = false } = {},
+): Promise<(Account | null)[]> {
+  // Two statements: one that waited for the lock would read what stood before the wait.
+  const [locked, accounts] = await Promise.all([
+    tx.run<{ id: string }>(skipLocked ? LOCK_FREE : LOCK, [wanted.map((one) => one.customerId)]),
+    loadAccounts(tx, wanted, ctx.clock),
+  ]);
+  const unclaimed = new Set(locked.map((row) => row.id));
+  return accounts.map((account) =>
+    account && unclaimed.delete(account.customer.id) ? account : null,
+  );
 }
 
 async function apply<T>(
   ctx: Context,
   tx: Connection,
-  accounts: Account[],
+  locked: (Account | null)[],
   change: Change<T>,
 ): Promise<Changed<T>[]> {
+  const accounts = locked.filter((account) => account !== null);
   const save = trackChanges(accounts);
   const changed: Changed<T>[] = [];
   for (const account of accounts) {
@@ -56,11 +90,7 @@ export async function changeAccountIn<T>(
   change: Change<T>,
   extras?: Extras,
 ): Promise<Changed<T>> {
-  // Two statements: one that waited for the lock would read what stood before the wait.
-  const [, accounts] = await Promise.all([
-    tx.run(LOCK_ONE, [customerId]),
-    loadAccounts(tx, customerId, ctx.clock, extras),
-  ]);
+  const accounts = await lockAccounts(ctx, tx, [{ customerId, ...extras }]);
   return found((await apply(ctx, tx, accounts, change))[0]);
 }
 
@@ -82,8 +112,6 @@ export async function changeAccountsIn<T>(
   change: Change<T>,
   { skipLocked = false } = {},
 ): Promise<Changed<T>[]> {
-  const text = skipLocked ? `${LOCK_MANY} skip locked` : LOCK_MANY;
-  const locked = await tx.run<{ id: string }>({ text }, [customerIds]);
-  const ids = locked.map((row) => row.id);
-  return apply(ctx, tx, await loadAccounts(tx, ids, ctx.clock), change);
+  const wanted = [...new Set(customerIds)].map((customerId) => ({ customerId }));
+  return apply(ctx, tx, await lockAccounts(ctx, tx, wanted, { skipLocked }), change);
 }

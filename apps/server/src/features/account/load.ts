@@ -1,5 +1,5 @@
 import type { Instant } from '@payday/rules/zones';
-import type { Connection, Statement } from '../../db/database';
+import { only, type Connection, type Statement } from '../../db/database';
 import { reviverOf } from '../../db/json-rows';
 import { customers } from '../customers/tables';
 import { fundingMethods } from '../funding/tables';
@@ -17,22 +17,26 @@ export interface Extras {
   whole?: boolean;
 }
 
-/** A whole account in one round trip. */
-function loadStatement(name: string, which: string, { whole = false } = {}): Statement {
+export interface Wanted extends Extras {
+  customerId: string;
+}
+
+/**
+ * Any number of accounts in one round trip. Each is a subquery of its own, and the list is JSON,
+ * so PostgreSQL keeps one plan of index look-ups however long the list is.
+ */
+function loadStatement(name: string, { whole = false } = {}): Statement {
   const or = whole ? 'true or' : '';
   const orAny = whole ? 'customer_id = c.id or' : '';
-  return {
-    name,
-    text: `select to_json(c) as customer, to_json(a) as attempt, p.payments,
-      (select to_json(w) from wakeups w where w.id = c.id) as wakeup,
-      (select json_agg(t) from vip_tiers t) as tiers,
-      (select json_agg(l) from loans l where l.customer_id = c.id and
+  const account = `select c as customer, a as attempt, p.payments,
+      (select w from wakeups w where w.id = c.id) as wakeup,
+      array(select l from loans l where l.customer_id = c.id and
         (${or} l.status <> 'paid_off' or l.id = any(p.loan_ids || c.latest_loan_id))) as loans,
-      (select json_agg(m) from funding_methods m where m.customer_id = c.id and
+      array(select m from funding_methods m where m.customer_id = c.id and
         (${or} m.status <> 'removed' or m.id = any(p.method_ids))) as methods
     from customers c
     left join lateral (
-      select * from attempts where customer_id = c.id and key = $2 limit 1
+      select * from attempts where customer_id = c.id and key = wanted.key limit 1
     ) a on true
     cross join lateral (
       select json_agg(p) as payments, array_agg(loan_id) as loan_ids,
@@ -40,22 +44,26 @@ function loadStatement(name: string, which: string, { whole = false } = {}): Sta
       from (
         select * from payments where customer_id = c.id and status in ('scheduled', 'processing')
         union all
-        select * from payments where (${orAny} id in (c.failed_payment_id, a.result_id, $3::uuid))
+        select * from payments
+        where (${orAny} id in (c.failed_payment_id, a.result_id, wanted."paymentId"))
           and status not in ('scheduled', 'processing')
       ) p where p.customer_id = c.id
     ) p
-    where ${which}`,
+    where c.id = wanted."customerId"`;
+  return {
+    name,
+    text: `select (select json_agg(t) from vip_tiers t) as tiers,
+      json_agg((select to_json(account) from (${account}) account)) as accounts
+      from json_to_recordset($1::text::json) wanted ("customerId" uuid, key text, "paymentId" uuid)`,
   };
 }
 
-// PostgreSQL would plan `any` afresh on every call, so one account has a statement of its own.
-const LOAD_ONE = loadStatement('load_account', 'c.id = $1');
-const LOAD_MANY = loadStatement('load_accounts', 'c.id = any($1)');
-const LOAD_WHOLE = loadStatement('load_whole_account', 'c.id = $1', { whole: true });
+const LOAD_OPEN = loadStatement('load_accounts');
+const LOAD_WHOLE = loadStatement('load_whole_accounts', { whole: true });
 
 type Listed<Row> = (Row & { seq: number })[] | null;
 
-interface Loaded extends Pick<Account, 'customer' | 'tiers' | 'attempt'> {
+interface Loaded extends Pick<Account, 'customer' | 'attempt'> {
   wakeup: Account['wakeup'] | null;
   loans: Listed<Account['loans'][number]>;
   payments: Listed<Account['payments'][number]>;
@@ -72,11 +80,11 @@ const revive = {
 
 const inOrder = <Row>(rows: Listed<Row>): Row[] => rows?.sort((a, b) => a.seq - b.seq) ?? [];
 
-function assemble(row: Loaded, now: Instant): Account {
+function assemble(row: Loaded, tiers: Account['tiers'], now: Instant): Account {
   return {
     now,
     customer: revive.customer(row.customer),
-    tiers: row.tiers,
+    tiers,
     loans: inOrder(row.loans).map(revive.loan),
     payments: inOrder(row.payments).map(revive.payment),
     methods: inOrder(row.methods).map(revive.method),
@@ -93,16 +101,19 @@ function assemble(row: Loaded, now: Instant): Account {
   };
 }
 
+/** In the order asked for, with null for a customer who does not exist. */
 export async function loadAccounts(
   db: Connection,
-  which: string | string[],
+  wanted: readonly Wanted[],
   clock: { now(): Instant },
-  { key, paymentId, whole }: Extras = {},
-): Promise<Account[]> {
-  const one = whole ? LOAD_WHOLE : LOAD_ONE;
-  const values = [which, key ?? null, paymentId ?? null];
-  const rows = await db.run<Loaded>(Array.isArray(which) ? LOAD_MANY : one, values);
+): Promise<(Account | null)[]> {
+  const statement = wanted.some(({ whole }) => whole) ? LOAD_WHOLE : LOAD_OPEN;
+  const { tiers, accounts } = only(
+    await db.run<{ tiers: Account['tiers']; accounts: (Loaded | null)[] | null }>(statement, [
+      JSON.stringify(wanted),
+    ]),
+  );
   // Read after the wait for the lock, so that time never runs backwards within an account.
   const now = clock.now();
-  return rows.map((row) => assemble(row, now));
+  return accounts?.map((row) => row && assemble(row, tiers, now)) ?? [];
 }

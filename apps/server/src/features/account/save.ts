@@ -30,20 +30,23 @@ const ADDED = [
 ] as const;
 
 /**
- * Notes the accounts as they are now, and gives the function that saves what has changed since.
- * Columns are compared by identity, so a JSON column must be replaced, not changed in place.
+ * Notes the accounts as they are now, and gives the function that saves what has changed since,
+ * in all of them or in some. Columns are compared by identity, so a JSON column must be replaced,
+ * not changed in place.
  */
-export function trackChanges(accounts: Account[]): (tx: Connection) => Promise<void> {
+export function trackChanges(
+  tracked: Account[],
+): (tx: Connection, accounts?: Account[]) => Promise<void> {
   const before = new Map<Row, Row>();
   for (const [, rowsOf] of KEPT) {
-    for (const row of accounts.flatMap(rowsOf)) before.set(row, { ...row });
+    for (const row of tracked.flatMap(rowsOf)) before.set(row, { ...row });
   }
   const hasChanged = (row: Row): boolean => {
     const old = before.get(row);
     for (const column in row) if (row[column] !== old?.[column]) return true;
     return false;
   };
-  return (tx) =>
+  return (tx, accounts = tracked) =>
     writeRows(tx, [
       ...KEPT.map(([table, rowsOf]) => ({
         table,

@@ -97,9 +97,10 @@ export function remindersAhead(account: Account, loan: LoanRow): (ReminderDay & 
     last_change_date: lastDayToChange(account, loan),
     covered: coverage(account, loan).uncovered_cents === 0,
   };
-  return reminderDays(facts, todayOf(account, loan)).map((reminder) => ({
-    ...reminder,
-    at: reminderTime(reminder.date, loan.zone),
+  return reminderDays(facts, todayOf(account, loan)).map(({ kind, date }) => ({
+    kind,
+    date,
+    at: reminderTime(date, loan.zone),
   }));
 }
 

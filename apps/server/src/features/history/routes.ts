@@ -26,7 +26,7 @@ export const historyRoutes: Handlers = {
     const rows = result?.rows ?? [];
     const page = rows.slice(0, HISTORY_PAGE_SIZE);
     return {
-      transactions: page.map((row) => ({ ...revive(row), memo: wordMemo(t, row) })),
+      transactions: page.map((row) => ({ memo: wordMemo(t, row), ...revive(row) })),
       next_cursor: rows.length > page.length ? String(page.at(-1)?.seq) : null,
     };
   },

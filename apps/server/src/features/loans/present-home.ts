@@ -31,12 +31,12 @@ import type { LoanRow } from './tables';
 function outlookOf(account: Account, loan: LoanRow): Outlook {
   const covering = coverage(account, loan);
   return {
-    ...covering,
     status: outlookStatus(loan, covering),
     last_change_date: lastDayToChange(account, loan),
     late_fee_cents: lateFeeAhead(account, loan),
     last_grace_day: lastGraceDay(loan),
     late_fee_held: account.customer.late_fee_held,
+    ...covering,
   };
 }
 

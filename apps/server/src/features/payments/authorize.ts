@@ -39,7 +39,8 @@ export function authorizePayment(
   const planned = { amount_cents: input.amount_cents, scheduled_for: input.scheduled_for ?? today };
   const later = planned.scheduled_for > today;
   if (!isUsable(ctx, method, later)) throw new Refusal('method_not_usable');
-  const payable = { ...loan, ...coverage(account, loan) };
+  const { due_date, min_due_cents } = loan;
+  const payable = { due_date, min_due_cents, ...coverage(account, loan) };
   const refusal = refusePayment(payable, planned, today);
   if (refusal) {
     const bounds = amountBounds(payable, planned.scheduled_for, today);
@@ -50,7 +51,6 @@ export function authorizePayment(
   const chargeNow = method.kind === 'card' && !later;
   const lender = ctx.settings.lender.name;
   const payment: PaymentRow = {
-    ...planned,
     id: randomUUID(),
     customer_id: loan.customer_id,
     loan_id: loan.id,
@@ -58,12 +58,13 @@ export function authorizePayment(
     kind: method.kind,
     brand: method.brand,
     last4: method.last4,
+    ...planned,
     status: later ? 'scheduled' : 'processing',
     reference_no: [4, 4, 4].map(readableCode).join('-'),
     processor_ref: null,
     failure_code: null,
     accepted: false,
-    authorization_text: wordAuthorization(t, { ...planned, lender, method, today }),
+    authorization_text: wordAuthorization(t, { lender, method, today, ...planned }),
     created_at: account.now,
     sent_at: chargeNow ? account.now : null,
     settles_on: null,

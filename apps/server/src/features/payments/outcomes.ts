@@ -20,7 +20,7 @@ export function succeed(account: Account, payment: PaymentRow): void {
   payment.status = 'succeeded';
   accept(account, payment);
   const memo = `${payment.kind}_payment` as const;
-  post(account, loan, { ...postingOf(payment), amount: -payment.amount_cents, memo });
+  post(account, loan, { amount: -payment.amount_cents, memo, ...postingOf(payment) });
   payment.counted_on_time = payment.scheduled_for <= loan.due_date;
   if (payment.counted_on_time) account.customer.on_time_payments += 1;
   noteSuccess(account, payment);

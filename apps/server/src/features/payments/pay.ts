@@ -4,6 +4,7 @@ import type { Context } from '../../context';
 import { byId, isCharging, type Account } from '../account/account';
 import { earlierResult, useKey } from '../account/attempts';
 import { changeAccount } from '../account/change';
+import { changeAccountInGroup } from '../account/group-change';
 import { authorizePayment } from './authorize';
 import { askProcessor, chargeOf, recordCharge } from './card-charges';
 import type { PaymentRow } from './tables';
@@ -17,7 +18,7 @@ export interface Paid {
 async function finish(ctx: Context, account: Account, payment: PaymentRow): Promise<Paid> {
   if (!isCharging(payment) || payment.accepted) return { account, payment };
   const result = await askProcessor(ctx, chargeOf(account, payment, account.attempt !== null));
-  const after = await changeAccount(
+  const after = await changeAccountInGroup(
     ctx,
     payment.customer_id,
     (locked) => recordCharge(locked, payment.id, result),
@@ -34,7 +35,7 @@ export async function pay(
   t: Translate,
 ): Promise<Paid> {
   const request = `pay ${input.amount_cents} ${input.funding_method_id} ${input.scheduled_for ?? ''}`;
-  const { account, result } = await changeAccount(
+  const { account, result } = await changeAccountInGroup(
     ctx,
     customerId,
     (locked) => {

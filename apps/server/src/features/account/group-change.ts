@@ -1,0 +1,69 @@
+// On payday many customers pay in the same instant. Their changes share one transaction, and so
+// one synced commit. Whoever cannot be served in the group is then served alone, in the usual way.
+import type { Context } from '../../context';
+import type { Connection } from '../../db/database';
+import { gathering } from '../../db/gathering';
+import { isOutage } from '../../db/outage';
+import type { Account } from './account';
+import { changeAccount, lockAccounts, type Changed } from './change';
+import type { Extras, Wanted } from './load';
+import { reconcile, refreshStatuses } from './reconcile';
+import { trackChanges } from './save';
+
+interface Order {
+  wanted: Wanted;
+  change(account: Account): unknown;
+}
+
+type Outcome = Changed<unknown> | null;
+
+function tryChange(ctx: Context, account: Account, order: Order): Outcome {
+  try {
+    refreshStatuses(account);
+    const result = order.change(account);
+    reconcile(account, ctx.settings);
+    return { account, result };
+  } catch {
+    // Nothing of it is saved. Served alone, it throws again, to its own caller.
+    return null;
+  }
+}
+
+async function serveGroup(
+  ctx: Context,
+  tx: Connection,
+  orders: readonly Order[],
+): Promise<Outcome[]> {
+  const wanted = orders.map((order) => order.wanted);
+  const accounts = await lockAccounts(ctx, tx, wanted, { skipLocked: true });
+  const save = trackChanges(accounts.filter((account) => account !== null));
+  const outcomes = orders.map((order, index) => {
+    const account = accounts[index];
+    return account ? tryChange(ctx, account, order) : null;
+  });
+  await save(
+    tx,
+    outcomes.flatMap((outcome) => outcome?.account ?? []),
+  );
+  return outcomes;
+}
+
+const joinGroup = gathering<Order, Outcome>((ctx, orders) =>
+  ctx.db
+    .transaction((tx) => serveGroup(ctx, tx, orders))
+    .catch((error: unknown) => {
+      if (isOutage(error)) throw error;
+      return orders.map(() => null);
+    }),
+);
+
+/** As `changeAccount`, for a change that touches nothing but the account, and so can run twice. */
+export async function changeAccountInGroup<T>(
+  ctx: Context,
+  customerId: string,
+  change: (account: Account) => T,
+  extras?: Extras,
+): Promise<Changed<T>> {
+  const outcome = await joinGroup(ctx, { wanted: { customerId, ...extras }, change });
+  return (outcome as Changed<T> | null) ?? changeAccount(ctx, customerId, change, extras);
+}
