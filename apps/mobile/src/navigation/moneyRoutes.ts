@@ -5,8 +5,6 @@ export type MoneyParams = {
   Receipt: { id: string };
   DueDate: { date?: string } | undefined;
   CantPay: undefined;
-  Funding: undefined;
-  AddBank: undefined;
 };
 
 export const moneyRoutes: Record<keyof MoneyParams, Route> = {
@@ -14,6 +12,4 @@ export const moneyRoutes: Record<keyof MoneyParams, Route> = {
   Receipt: { path: 'receipt', access: 'customer' },
   DueDate: { path: 'due-date', access: 'customer' },
   CantPay: { path: 'cant-pay', access: 'customer' },
-  Funding: { path: 'funding', access: 'customer' },
-  AddBank: { path: 'funding/bank', access: 'customer' },
 };

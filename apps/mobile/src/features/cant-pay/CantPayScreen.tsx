@@ -1,6 +1,8 @@
 import type { DueDateOptions } from '@payday/contract';
-import { useState, type ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
 import { useConfig, useRead } from '../../api/queries';
 import { Loaded, Screen, Spinner } from '../../components';
 import { NothingToPay, payableIn } from '../payments/NothingToPay';
@@ -23,6 +25,19 @@ function stageBefore(stage: Stage): Stage | undefined {
   return stage.name === 'ways' ? { name: 'questions' } : undefined;
 }
 
+/** Android's own Back goes to the stage before, as the arrow does, and keeps the answers. */
+function useAndroidBack(goBack: (() => void) | undefined): void {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !goBack || !focused) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [goBack, focused]);
+}
+
 export function CantPayScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useRead('GET /due-date-options');
@@ -31,6 +46,8 @@ export function CantPayScreen(): ReactElement {
   const [replies, setReplies] = useState<Replies>({ day: '', otherDay: '', typed: '' });
   const [stage, setStage] = useState<Stage>({ name: 'questions' });
   const before = stageBefore(stage);
+  const goBack = before && (() => setStage(before));
+  useAndroidBack(goBack);
   useOutcomeElsewhere(stage.name !== 'run');
 
   function startAgain(paid: boolean): void {
@@ -70,7 +87,7 @@ export function CantPayScreen(): ReactElement {
 
   return (
     // The key starts each stage at the top, for the eye and the keyboard alike.
-    <Screen key={stage.name} title={t('cantPay.title')} onBack={before && (() => setStage(before))}>
+    <Screen key={stage.name} title={t('cantPay.title')} onBack={goBack}>
       {stage.name === 'run' ? (
         <RunPlan plan={stage.plan} methodId={stage.methodId} onStartAgain={startAgain} />
       ) : (

@@ -54,6 +54,9 @@ export function WayCard({ plan, children }: { plan: Plan; children?: ReactNode }
         {way.kind === 'pay_late' && fee > 0 && (
           <Text>{t('cantPay.lateFeeAfter', { fee, date: graceEnds })}</Text>
         )}
+        {way.kind === 'ask_for_help' && fee > 0 && (
+          <Text>{t('cantPay.lateFeeAfterHelp', { fee })}</Text>
+        )}
       </Stack>
       <Fact label={t('cantPay.total')} cents={payable + cost} total />
       {children}

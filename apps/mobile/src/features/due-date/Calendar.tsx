@@ -57,7 +57,7 @@ export function Calendar({ offer, onChoose }: DaysProps): ReactElement {
             <Text variant="caption">{t('home.timeline.due')}</Text>
           </Inline>
           <Inline>
-            <View style={[styles.swatch, styles.payday]} />
+            <View style={styles.dot} />
             <Text variant="caption">{t('home.timeline.payday')}</Text>
           </Inline>
         </Inline>
@@ -80,7 +80,7 @@ function DayCell(props: { offer: Offer; date: Day; onPress: () => void }): React
   const option = optionOn(offer, date);
   const due = date === offer.home.loan.due_date;
   const payday = offer.home.paydays.includes(date);
-  const cost = option && wordCost(t, option);
+  const cost = option && wordCost(t, costOf(option));
   const free = option && costOf(option) === 0;
   const landmark = date === offer.home.today ? t('home.timeline.today') : undefined;
   const note = due ? t('dueDate.dueMark') : (cost?.replace(/\.00$/, '') ?? landmark);
@@ -99,7 +99,7 @@ function DayCell(props: { offer: Offer; date: Day; onPress: () => void }): React
         styles.day,
         option && (free ? styles.free : styles.paid),
         due && styles.due,
-        payday && styles.payday,
+        payday && !due && styles.payday,
       ]}
     >
       <Text variant={option || due ? 'strong' : 'body'} color={option || due ? 'text' : 'muted'}>
@@ -113,6 +113,7 @@ function DayCell(props: { offer: Offer; date: Day; onPress: () => void }): React
       >
         {note}
       </Text>
+      {payday && <View style={[styles.dot, styles.corner]} />}
     </Touchable>
   );
 }
@@ -132,7 +133,16 @@ const useStyles = makeStyles((colors) => ({
   free: { backgroundColor: colors.primaryTint },
   paid: { backgroundColor: colors.sunken },
   due: { backgroundColor: colors.owedTint, borderWidth: 1, borderColor: colors.owedOutline },
-  payday: { borderWidth: 2, borderColor: colors.primary, borderStyle: 'dashed' },
+  payday: { borderWidth: 1, borderColor: colors.primary },
+  dot: {
+    width: space.md,
+    height: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.primary,
+  },
+  corner: { position: 'absolute', top: -space.xs, right: -2 },
   notes: { paddingHorizontal: space.md },
   legend: { justifyContent: 'center', rowGap: space.xs },
   swatch: { width: space.lg, height: space.lg, borderRadius: space.xs },

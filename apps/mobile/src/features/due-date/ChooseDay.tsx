@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Badge, Row, RowGroup, SectionTitle, Stack, Text, type Glyph } from '../../components';
+import type { RowProps } from '../../components/Row';
 import { typeScale } from '../../design';
 import { goHome } from '../payments/HelpButtons';
 import { useDayName } from '../payments/useDayName';
@@ -28,13 +29,20 @@ export function ChooseDay({ offer, onChoose }: DaysProps): ReactElement {
   const needsFreeWay = !payday || costOf(payday) > 0;
   const free = needsFreeWay ? lastFreeExtension(offer) : undefined;
 
+  /** With large text the words need the whole row, so the cost joins the caption. */
+  function lookOf(cents: number, caption?: string, icon?: Glyph): Partial<RowProps> {
+    const cost = wordCost(t, cents);
+    if (largeText) {
+      return { caption: caption ? t('dueDate.captionWithCost', { caption, cost }) : cost };
+    }
+    return { icon, caption, trailing: <Badge tone={cents ? 'neutral' : 'primary'} label={cost} /> };
+  }
+
   const rowOf = (option: DueDateOption, caption?: string, icon?: Glyph): ReactElement => (
     <Row
       key={option.date}
-      icon={largeText ? undefined : icon}
+      {...lookOf(costOf(option), caption, icon)}
       title={dayName(option.date)}
-      caption={caption}
-      trailing={<Badge tone={costOf(option) ? 'neutral' : 'primary'} label={wordCost(t, option)} />}
       onPress={() => onChoose(option.date)}
     />
   );
@@ -54,10 +62,8 @@ export function ChooseDay({ offer, onChoose }: DaysProps): ReactElement {
           {free && rowOf(free, t('dueDate.lastFreeDay'), CalendarCheck)}
           {needsFreeWay && !free && (
             <Row
-              icon={largeText ? undefined : CalendarCheck}
+              {...lookOf(0, t('dueDate.keep'), CalendarCheck)}
               title={dayName(loan.due_date)}
-              caption={t('dueDate.keep')}
-              trailing={<Badge label={t('dueDate.free')} />}
               onPress={goHome}
             />
           )}

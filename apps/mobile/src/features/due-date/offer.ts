@@ -22,8 +22,8 @@ export function paydayOption(offer: Offer): DueDateOption | undefined {
   );
 }
 
-export const wordCost = (t: Translate, option: DueDateOption): string =>
-  costOf(option) === 0 ? t('dueDate.free') : formatCents(costOf(option));
+export const wordCost = (t: Translate, cents: number): string =>
+  cents === 0 ? t('dueDate.free') : formatCents(cents);
 
 /** Why the list ends where it does. */
 export function wordLimit(t: Translate, { limits: [tightest] }: Offer): string {

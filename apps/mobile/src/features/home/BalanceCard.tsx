@@ -5,7 +5,9 @@ import Award from 'lucide-react-native/icons/award';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Badge, Button, Card, Inline, OfflineNotice, Stack, Text } from '../../components';
+import { space } from '../../design';
 import { useNav } from '../../navigation/hooks';
+import { useOffline } from '../../state/connection';
 import { useLanguage } from '../../state/language';
 import { isLate, type Owing } from '../payments/standing';
 
@@ -46,9 +48,14 @@ export function BalanceCard({ home, canPay }: { home: Owing; canPay: boolean }):
   const nav = useNav();
   const { loan, outlook } = home;
   const calm = outlook.status === 'covered' || loan.on_hold;
+  const endsInLink = !useOffline() && !loan.on_hold;
   const processing = loan.balance_cents - outlook.payable_cents;
   return (
-    <Card outline={calm ? 'primary' : 'owed'} testID="balance-card">
+    <Card
+      outline={calm ? 'primary' : 'owed'}
+      testID="balance-card"
+      style={endsInLink && { paddingBottom: space.xs }}
+    >
       <Head home={home} label={t('home.amountDue')}>
         <Amount variant="amount" color={calm ? 'text' : 'owed'} cents={loan.balance_cents} />
         <Inline spread>

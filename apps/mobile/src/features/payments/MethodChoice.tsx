@@ -27,8 +27,7 @@ export function MethodChoice({ methods, value, error, onChange }: MethodChoicePr
 
   function captionOf(method: FundingMethod): string | undefined {
     if (method.status === 'verifying') return t('pay.methodVerifying');
-    if (method.status !== 'active') return t('pay.methodFailed');
-    return method.is_default ? t('pay.methodDefault') : undefined;
+    return method.status === 'active' ? undefined : t('pay.methodFailed');
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { FundingMethod } from '@payday/contract';
-import { wordFailure, wordMethod, type Translate } from '@payday/locales';
+import { wordFailure, wordMethodInSentence, type Translate } from '@payday/locales';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure } from '../../api/failure';
@@ -39,7 +39,7 @@ export function SetbackNotice({ setback, other, onUse }: SetbackNoticeProps): Re
       {declined && other && (
         <Button
           variant="text"
-          label={t('pay.useOther', { method: wordMethod(t, other) })}
+          label={t('pay.useOther', { method: wordMethodInSentence(t, other) })}
           onPress={() => onUse(other.id)}
         />
       )}
