@@ -3,6 +3,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
+import { stripVTControlCharacters as withoutColour } from 'node:util';
 import { fail, run, SPAWN } from './shell.mjs';
 
 // The longest come first. `load` is about how many cores a check keeps busy.
@@ -29,7 +30,6 @@ async function runCheck(name, args, alone) {
   const [program, ...rest] = CHECKS[name].command.split(' ');
   const child = spawn(program, [...rest, ...args], {
     ...SPAWN,
-    env: { ...SPAWN.env, ...(!alone && { NO_COLOR: '1' }) },
     stdio: alone ? 'inherit' : ['ignore', 'pipe', 'pipe'],
   });
   let output = '';
@@ -39,7 +39,9 @@ async function runCheck(name, args, alone) {
   const [code] = await once(child, 'close');
   const passed = code === 0;
   const verdict = `${passed ? 'ok    ' : 'FAILED'} ${name.padEnd(10)} ${since(start).padStart(6)}`;
-  const tally = (output.match(TALLY) ?? []).map((line) => line.trim().replace(/\s+/g, ' '));
+  const tally = (withoutColour(output).match(TALLY) ?? []).map((line) =>
+    line.trim().replace(/\s+/g, ' '),
+  );
   console.log(passed ? [verdict, ...tally].join('   ') : `${output}\n${verdict}`);
   return passed;
 }

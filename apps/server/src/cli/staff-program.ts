@@ -85,6 +85,7 @@ function addStaffCommand(line: Command, command: StaffCommand): void {
   const signature = Object.entries(signatureOf(command.recorded)).map(([key, schema]) =>
     addParameter(line, key, schema),
   );
+  // A default path too, since a running demo has a working folder of its own.
   const absolute = (value: unknown): unknown =>
     Array.isArray(value) ? value.map(absolute) : value && resolve(String(value));
 
@@ -100,9 +101,9 @@ function addStaffCommand(line: Command, command: StaffCommand): void {
       const faults = [...parameters, ...signature].flatMap(faultOf);
       if (faults.length > 0) line.error(faults.join('\n'));
       const [actor = '', reason = ''] = signature.map((p) => String(z.parse(p.schema, p.read())));
-      const values = parameters.map(({ key, read }) => [
+      const values = parameters.map(({ key, schema, read }) => [
         key,
-        paths.includes(key) ? absolute(read()) : read(),
+        paths.includes(key) ? absolute(z.parse(schema, read())) : read(),
       ]);
       const order: StaffOrder = {
         name: command.name,
