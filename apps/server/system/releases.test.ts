@@ -1,0 +1,59 @@
+import { endpoints, type EndpointName } from '@payday/contract';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterEach, expect, inject, test } from 'vitest';
+import { DEMO_PASSWORD } from '../src/sandbox/customers';
+import { PASSWORD } from './support/business';
+import { clientAt } from './support/client';
+import { cleanUp } from './support/command';
+import { Lender } from './support/lender';
+
+const FOLDER = join(import.meta.dirname, 'releases');
+const DUMPS = readdirSync(FOLDER).filter((name) => name.endsWith('.sql'));
+const READS = (Object.keys(endpoints) as EndpointName[]).filter((name) => /^GET [^:]*$/.test(name));
+const BOOKS = `select t.id, t.amount_cents, l.balance_cents, l.due_date
+  from transactions t join loans l on l.id = t.loan_id order by t.seq`;
+
+afterEach(cleanUp);
+
+test.each(DUMPS)('opens the database of release %s, and reads it whole', async (dump) => {
+  const lender = (await Lender.on(inject('engine').url ?? '')).takingCards();
+  lender.tool(
+    'psql',
+    '--quiet',
+    '--no-psqlrc',
+    '--set=ON_ERROR_STOP=1',
+    `--file=${join(FOLDER, dump)}`,
+  );
+  const books = await lender.sql(BOOKS);
+  expect(books.length).toBeGreaterThan(5);
+
+  // The first command migrates it. Work has fallen late since the dump, so only the books must hold.
+  const checked = await lender.run('check', '--json');
+  expect(checked.stderr).toBe('');
+  expect(checked.stdout).not.toMatch(/_differs?"/);
+  expect(await lender.sql(BOOKS)).toEqual(books);
+
+  // What was encrypted still opens.
+  const accounts = await lender.sql(
+    `select processor_ref, last4 from funding_methods where kind = 'bank'`,
+  );
+  await lender.inside(async ({ vault }) => {
+    for (const { processor_ref, last4 } of accounts) {
+      expect(vault.open('account_number', processor_ref).slice(-4)).toBe(last4);
+    }
+  });
+  await lender.staff('bank', 'export', '--again', '1');
+
+  const { url } = await lender.serve();
+  for (const { email } of await lender.sql('select email from auth_users')) {
+    const password = email === 'paid@example.com' ? DEMO_PASSWORD : PASSWORD;
+    const send = clientAt(
+      url,
+      (await clientAt(url)('POST /auth/signin', { email, password })).body.token,
+    );
+    for (const name of READS)
+      expect([email, name, (await send(name)).status]).toEqual([email, name, 200]);
+    await lender.staff('loan', 'show', email);
+  }
+});

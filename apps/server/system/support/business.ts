@@ -1,0 +1,74 @@
+// What a lender's customers, staff and bank do, against a real `payday serve`.
+import { addDays } from '@payday/rules';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { readNacha } from '../../src/rails/nacha/reader';
+import { returnFile } from '../../src/sandbox/bank';
+import { exampleApplication } from '../../src/testing/application';
+import { clientAt } from './client';
+import { eventually, type Lender } from './lender';
+
+export const PASSWORD = 'a long test password';
+
+export async function serveMissouri(lender: Lender) {
+  const sheet = [
+    'State,Most lent,Fee per $100,Term,Minimum payment,Extension fee,Free extension days,Late fee,Grace days,Returned payment',
+    'MO,500,15,14 to 45,25,10,0,0,0,15',
+  ];
+  writeFileSync(join(lender.folder, 'states.csv'), sheet.join('\n'));
+  await lender.staff('states', 'import', 'states.csv');
+}
+
+export const mailedCode = (lender: Lender, email: string) =>
+  eventually(() => /^\d{6}$/m.exec(lender.mail.mailTo(email).join('\n'))?.[0]);
+
+export async function signUp(lender: Lender, url: string, email: string, more: object = {}) {
+  const stranger = clientAt(url);
+  await stranger('POST /auth/signup', { email, password: PASSWORD, ...more });
+  const code = await mailedCode(lender, email);
+  const { token } = (await stranger('POST /auth/code', { email, code })).body;
+  return { email, code, token, send: clientAt(url, token) };
+}
+export type Applicant = Awaited<ReturnType<typeof signUp>>;
+
+export async function apply({ send }: Applicant, changes: object = {}) {
+  const payday = addDays((await send('GET /loan')).body.today, 20);
+  return (await send('POST /applications', exampleApplication(payday, changes))).body.application;
+}
+
+/** Applies for $300, and accepts. */
+export async function borrow(applicant: Applicant, changes: object = {}) {
+  const { id } = await apply(applicant, changes);
+  return (await applicant.send('POST /applications/:id/accept', undefined, { id })).body.loan;
+}
+
+/** Runs `payday bank export`, and reads the file that it wrote. */
+export async function exportToBank(lender: Lender) {
+  const { file } = await lender.staff('bank', 'export');
+  return [...readNacha(readFileSync(file.path, 'latin1'))];
+}
+
+/** Three business days pass with no return of the test entries. */
+export async function verifyBankAccounts(lender: Lender) {
+  await lender.sql(`with aged as (
+      update funding_methods set verifies_at = now() where verifies_at > now() returning customer_id)
+    update wakeups set work_at = now() where id in (select customer_id from aged)`);
+  const waiting = `select from funding_methods where status = 'verifying' and verifies_at is not null`;
+  await eventually(async () => (await lender.sql(waiting)).length === 0);
+}
+
+export async function payFromBank(
+  { send }: Applicant,
+  amount_cents: number,
+  scheduled_for?: string,
+) {
+  const [bank] = (await send('GET /funding-methods')).body.funding_methods;
+  return send('POST /payments', { amount_cents, funding_method_id: bank?.id, scheduled_for });
+}
+
+/** The bank sends a debit back for lack of funds, and staff import its file. */
+export async function bounce(lender: Lender, debit: Parameters<typeof returnFile>[1]) {
+  const text = await lender.inside(async (ctx) => returnFile(ctx, debit, 'R01'));
+  writeFileSync(join(lender.folder, 'returns.ach'), text);
+  return lender.staff('bank', 'import', 'returns.ach');
+}
