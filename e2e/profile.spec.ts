@@ -100,6 +100,10 @@ test('a new email takes effect with its code, and a new password needs the old o
   const me = await openAs({}, '/profile');
   const email = newEmail();
   await page.getByRole('button', { name: me.email }).click();
+  await field(page, t('auth.newEmail')).fill(newEmail());
+  await button(page, t('auth.sendCode')).click();
+  await button(page, t('auth.keepEmail')).click();
+  await shown(page, me.email, true).click();
   await field(page, t('auth.newEmail')).fill(email);
   await button(page, t('auth.sendCode')).click();
   await button(page, t('demo.useCode')).click();

@@ -30,7 +30,9 @@ export function CardList<Item extends { key: string }>({
     <FlashList
       data={items}
       keyExtractor={(item) => item.key}
-      renderItem={({ item }) => <View style={{ paddingTop: space.md }}>{card(item)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={(header || index > 0) && { paddingTop: space.md }}>{card(item)}</View>
+      )}
       ListHeaderComponent={
         <Stack>
           {header}

@@ -5,7 +5,6 @@ export { EnterCodeScreen as EnterCode } from '../features/auth/EnterCodeScreen';
 export { NewPasswordScreen as NewPassword } from '../features/auth/NewPasswordScreen';
 export { SignInScreen as SignIn } from '../features/auth/SignInScreen';
 export { SignUpScreen as SignUp } from '../features/auth/SignUpScreen';
-export { ArticleScreen as Article } from '../features/blog/ArticleScreen';
 export { BlogScreen as Blog } from '../features/blog/BlogScreen';
 export { FaqScreen as Faq } from '../features/faq/FaqScreen';
 export { AddBankScreen as AddBank } from '../features/funding/AddBankScreen';

@@ -1,1 +1,1 @@
-export {};
+export { ArticleScreen as Article } from '../features/blog/ArticleScreen';

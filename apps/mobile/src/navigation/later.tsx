@@ -19,6 +19,7 @@ type LaterName = Exclude<ScreenName, 'Welcome' | 'Home'>;
 type Screens = Partial<Record<LaterName, ComponentType>>;
 
 const CHUNK_OF: Partial<Record<LaterName, Chunk>> = {
+  Article: 'article',
   Pay: 'money',
   Receipt: 'money',
   DueDate: 'money',

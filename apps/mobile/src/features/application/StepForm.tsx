@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { describeFailure, fieldErrorsOf, refusalCode } from '../../api/failure';
 import {
   Button,
@@ -40,6 +41,19 @@ function Progress({ step }: { step: Step }): ReactElement {
   );
 }
 
+/** Android's back button goes a step back, as the arrow does, before it leaves the application. */
+function useAndroidBack(back: (() => void) | undefined): void {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !focused || !back) return undefined;
+    const listening = BackHandler.addEventListener('hardwareBackPress', () => {
+      back();
+      return true;
+    });
+    return () => listening.remove();
+  }, [back, focused]);
+}
+
 interface StepFormProps {
   step: Step;
   lending: Lending;
@@ -67,6 +81,8 @@ export function StepForm({
   const { t } = useTranslation();
   const form = useZodForm(schemaOf(step, lending), draft);
   useEffect(() => void placeFieldErrors(form, error), [form, error]);
+  const back = onBack && (() => onBack(form.getValues()));
+  useAndroidBack(back);
   const last = step === 'bank';
   const next = (dropReferral?: boolean): void =>
     void form.handleSubmit(() => onNext(form.getValues(), dropReferral))();
@@ -91,7 +107,7 @@ export function StepForm({
   return (
     <Screen
       title={t('apply.title')}
-      onBack={onBack && (() => onBack(form.getValues()))}
+      onBack={back}
       footer={
         <>
           {refusal}

@@ -1,10 +1,11 @@
 import { emailField } from '@payday/contract';
+import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { request } from '../../api/client';
 import { setProfile, useProfile, type Profile } from '../../api/queries';
-import { Button, Loaded, Screen, Text } from '../../components';
+import { Button, FailureNotice, Loaded, Screen, Text } from '../../components';
 import { TextField, useZodForm } from '../../components/form';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useFormRequest } from '../../components/form/useFormRequest';
@@ -38,6 +39,12 @@ function ChangeEmail({ profile }: { profile: Profile }): ReactElement {
     setPending(email);
   });
 
+  // Proposing the current address withdraws the pending one.
+  const keep = useMutation({
+    mutationFn: () => proposeEmail(profile.email),
+    onSuccess: () => navigation.popTo('Profile'),
+  });
+
   async function confirm(code: string): Promise<void> {
     setProfile((await request('POST /profile/email', { body: { code } })).customer);
     navigation.popTo('Profile', { saved: true });
@@ -48,6 +55,14 @@ function ChangeEmail({ profile }: { profile: Profile }): ReactElement {
       <Text>{t('auth.codeSent', { email: pending })}</Text>
       <CodeForm email={pending} confirm={confirm} resend={() => proposeEmail(pending)} />
       <Button variant="text" label={t('auth.otherEmail')} onPress={() => setPending(null)} />
+      <FailureNotice error={keep.error} />
+      <Button
+        variant="text"
+        label={t('auth.keepEmail')}
+        busy={keep.isPending}
+        needsConnection
+        onPress={() => keep.mutate()}
+      />
     </>
   ) : (
     <>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { device, launch, pickDate, press, sandbox, t, type } from '../../../test/app';
 
 test('a wrong password is said inline, and the right one puts the token in the keychain', async () => {
@@ -38,5 +39,10 @@ test("a newcomer signs up by code, and the phone's picker gives the date of birt
   await screen.findByText(t('field.underage'));
   await pickDate(t('apply.dob'), new Date(2009, 1, 1));
   await press(t('apply.next'));
-  expect(await screen.findByText(t('apply.step.contact'))).toBeOnTheScreen();
+  await screen.findByText(t('apply.step.contact'));
+
+  if (Platform.OS === 'android')
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  else await press(t('common.back'));
+  expect(await screen.findByLabelText(t('apply.lastName'))).toHaveDisplayValue('Núñez');
 });

@@ -20,5 +20,5 @@ export function Cover({ path }: { path: string | null }): ReactElement | null {
 }
 
 const useStyles = makeStyles((colors) => ({
-  cover: { width: '100%', aspectRatio: 2, backgroundColor: colors.sunken },
+  cover: { width: '100%', aspectRatio: 16 / 9, backgroundColor: colors.sunken },
 }));

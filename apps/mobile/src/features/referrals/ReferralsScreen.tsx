@@ -4,6 +4,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import brand from '../../../brand.json';
 import { useConfig, useRead } from '../../api/queries';
 import {
@@ -13,7 +14,7 @@ import {
   EmptyState,
   Loaded,
   Notice,
-  Row,
+  Inline,
   RowGroup,
   Screen,
   SectionTitle,
@@ -61,6 +62,7 @@ function CodeCard({ code, link }: { code: string; link: string }): ReactElement 
 
 function Referred({ referrals }: { referrals: Referral[] }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const language = useLanguage();
   if (referrals.length === 0) {
     return (
@@ -77,17 +79,18 @@ function Referred({ referrals }: { referrals: Referral[] }): ReactElement {
       <SectionTitle>{t('referrals.list')}</SectionTitle>
       <RowGroup>
         {referrals.map(({ id, referee_email_masked, created_on, status, reward_cents }) => (
-          <Row
-            key={id}
-            title={referee_email_masked}
-            caption={capitalized(formatFullDay(created_on, language))}
-            trailing={
-              <Badge
-                label={t(`referrals.status.${status}`, { amount: reward_cents })}
-                tone={status === 'funded' || status === 'rewarded' ? 'primary' : 'neutral'}
-              />
-            }
-          />
+          <Inline key={id} spread accessible style={styles.row}>
+            <View style={styles.who}>
+              <Text variant="strong">{referee_email_masked}</Text>
+              <Text variant="caption" color="muted">
+                {capitalized(formatFullDay(created_on, language))}
+              </Text>
+            </View>
+            <Badge
+              label={t(`referrals.status.${status}`, { amount: reward_cents })}
+              tone={status === 'funded' || status === 'rewarded' ? 'primary' : 'neutral'}
+            />
+          </Inline>
         ))}
       </RowGroup>
     </>
@@ -113,5 +116,8 @@ export function ReferralsScreen(): ReactElement {
 
 const useStyles = makeStyles(() => ({
   words: { paddingVertical: space.sm },
+  row: { padding: space.lg },
+  // As wide as the address, so that the badge drops under it before it would break.
+  who: { flexShrink: 1 },
   code: { letterSpacing: space.xs },
 }));

@@ -4,11 +4,12 @@ import { useIsFocused } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useConfig, useRead } from '../../api/queries';
 import {
   Button,
   Card,
-  Fact,
+  Inline,
   Loaded,
   Notice,
   Screen,
@@ -26,18 +27,19 @@ function Hours({ hours }: { hours: SupportHours[] }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
-    <Stack gap="xs">
-      {hours.map(({ first_weekday: first, last_weekday: last, opens, closes }) => (
-        <Fact
-          key={`${first} ${opens}`}
-          label={
-            first === last
-              ? capitalized(formatWeekday(first, language))
-              : t('support.days', { first, last })
-          }
-          value={t('support.times', { opens, closes })}
-        />
-      ))}
+    <Stack gap="sm">
+      <Inline spread>
+        {hours.map(({ first_weekday: first, last_weekday: last, opens, closes }) => (
+          <View key={`${first} ${opens}`} accessible style={{ flexGrow: 1, flexShrink: 1 }}>
+            <Text color="muted">
+              {first === last
+                ? capitalized(formatWeekday(first, language))
+                : t('support.days', { first, last })}
+            </Text>
+            <Text variant="strong">{t('support.times', { opens, closes })}</Text>
+          </View>
+        ))}
+      </Inline>
       <Text variant="caption" color="muted">
         {t('support.zone')}
       </Text>
