@@ -1,4 +1,4 @@
-import { eq, inArray, isNull } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Connection } from '../../db/database';
 import type { Account } from '../account/account';
@@ -9,16 +9,21 @@ const BATCH = 200;
 
 export type EntryKey = Pick<BankEntryRow, 'id' | 'customer_id'>;
 
-/** A file's entries, or with null those that wait for one. Only their keys are held in memory. */
+/** A file's entries, or with null those that wait for one. */
 export async function* entryBatches(
   ctx: Context,
   fileId: string | null,
 ): AsyncGenerator<EntryKey[]> {
-  const keys = await ctx.db.orm
-    .select({ id: bankEntries.id, customer_id: bankEntries.customer_id })
-    .from(bankEntries)
-    .where(fileId ? eq(bankEntries.file_id, fileId) : isNull(bankEntries.file_id));
-  for (let start = 0; start < keys.length; start += BATCH) yield keys.slice(start, start + BATCH);
+  // Each batch's keys stay one string until their turn, which takes far less memory than rows.
+  const text = `select string_agg(id || ' ' || customer_id, ',') as keys
+    from (select id, customer_id, (row_number() over () - 1) / ${BATCH} as batch from bank_entries
+      where file_id ${fileId ? '= $1' : 'is null'}) e group by batch order by batch`;
+  for (const { keys } of await ctx.db.run<{ keys: string }>({ text }, fileId ? [fileId] : [])) {
+    yield keys.split(',').map((key) => {
+      const [id = '', customer_id = ''] = key.split(' ');
+      return { id, customer_id };
+    });
+  }
 }
 
 export const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
