@@ -3,8 +3,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import { ENV, ROOT, run, SPAWN } from './shell.mjs';
+import { ENV, ROOT, run, SPAWN, stopWithParent } from './shell.mjs';
 
+stopWithParent();
 run(['node', 'scripts/build.mjs']);
 
 const demo = spawn(

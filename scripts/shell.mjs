@@ -28,3 +28,10 @@ export function fail(message) {
 export function run(command) {
   if (!attempt(command)) fail(`Failed: ${command.join(' ')}`);
 }
+
+/** npm passes SIGTERM to the shell that it started, and some shells then die without passing it on. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  const watch = () => process.ppid === parent || process.kill(process.pid, 'SIGTERM');
+  setInterval(watch, 200).unref();
+}

@@ -135,6 +135,11 @@ describe('the command line', () => {
     expect(readdirSync(cwd)).toEqual([]);
   });
 
+  test('takes only a PostgreSQL address for a database', async () => {
+    const { stderr } = await payday(['check', '--database-url', emptyFolder()]);
+    expect(stderr).toContain('--database-url must be like');
+  });
+
   test('packed and installed in an empty folder, serves the app and takes a payment', async () => {
     const cwd = emptyFolder();
     const npm = (args: string[], folder: string) => payday(args, { program: 'npm', cwd: folder });

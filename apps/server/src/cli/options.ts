@@ -1,5 +1,7 @@
 // Options that several commands share.
 import { InvalidArgumentError, Option } from 'commander';
+import { isPostgresUrl } from '../db/url';
+import { StaffError } from './staff-command';
 
 export const DEFAULT_DATA_FOLDER = '.data';
 
@@ -16,6 +18,12 @@ function filled(text: string): string {
   return text;
 }
 
+function postgresUrl(text: string): string {
+  if (isPostgresUrl(text)) return text;
+  // Not commander's error, which would quote the password.
+  throw new StaffError('--database-url must be like postgres://USER:PASSWORD@HOST/DATABASE');
+}
+
 export const portOption = (): Option =>
   new Option('--port <n>', 'the port to listen on; 0 takes a free one')
     .argParser(wholeNumber(0, 65_535))
@@ -28,7 +36,7 @@ export const dataOption = (): Option =>
 
 export const databaseUrlOption = (): Option =>
   new Option('--database-url <url>', "the demo's database on a PostgreSQL server").argParser(
-    filled,
+    postgresUrl,
   );
 
 export const settingsOption = (): Option =>

@@ -83,7 +83,7 @@ export async function createProgram(args: string[]): Promise<Command> {
     .showHelpAfterError('Add --help to see the options and an example.')
     .exitOverride();
   addServers(program.commandsGroup('Servers:'));
-  program.helpCommand(true).commandsGroup('For staff:');
+  program.commandsGroup('For staff:');
   for (const [word, summary] of Object.entries(STAFF_TOPICS)) {
     const topic = program.command(word).description(summary);
     if (word === 'bank') addBankShow(topic);

@@ -3,6 +3,7 @@
 import { emailField, lineField, phoneField, routingNumberField } from '@payday/contract';
 import { bpsOfPercent, readAmount } from '@payday/rules';
 import { z } from 'zod';
+import { isPostgresUrl } from '../db/url';
 import { DEFAULT_POLICY } from './defaults';
 import { readHours } from './hours';
 
@@ -71,8 +72,7 @@ const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]).refine((a) =
 export const Variables = z.object({
   PAYDAY_DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//)
-    .refine((url) => URL.canParse(url.replace('@/', '@socket/')))
+    .refine(isPostgresUrl)
     .describe('a PostgreSQL address, such as postgres://payday:PASSWORD@127.0.0.1/payday'),
   PAYDAY_DATABASE_CONNECTIONS: z.coerce
     .number()
