@@ -14,6 +14,7 @@ import {
   schedule,
   WITH_FEES,
 } from './support/money';
+import type { Sandbox } from './support/sandbox';
 
 const FOUR_DAYS_LATE = '2027-02-12';
 
@@ -27,6 +28,14 @@ async function answer(page: Page, t: Translate, moneyOn: string, canPay: string)
 
 const review = (page: Page, t: Translate, way: 'move_date' | 'ask_for_help' | 'schedule_rest') =>
   button(page, t('cantPay.chooseNamed', { name: t(`cantPay.way.${way}`) })).click();
+
+/** Pays in full, and looks again once a late fee would have come. */
+async function payOffForGood(page: Page, t: Translate, sandbox: Sandbox) {
+  await payToday(page, t).click();
+  await expectShown(page, t('receipt.headline.succeeded'));
+  await comeBackOn(page, sandbox, '2027-02-20');
+  await expectShown(page, t('home.paidOff'));
+}
 
 inBothLanguages((language) => {
   test('the paycheck is four days late', async ({ page, t, sandbox, openAs }) => {
@@ -105,10 +114,7 @@ inBothLanguages((language) => {
     await comeBackOn(page, sandbox, DUE);
     await expect(page.getByRole('alert')).toContainText(t('failure.lack_of_funds'));
     await button(page, t('home.failed.pay')).click();
-    await payToday(page, t).click();
-    await expectShown(page, t('receipt.headline.succeeded'));
-    await comeBackOn(page, sandbox, '2027-02-20');
-    await expectShown(page, t('home.paidOff'));
+    await payOffForGood(page, t, sandbox);
     expect(await charged(sandbox, customer)).toEqual([34500]);
   });
 
@@ -127,10 +133,7 @@ inBothLanguages((language) => {
     await comeBackOn(page, sandbox, '2027-02-10');
     await expectShown(page, t('home.outlook.pastDueInGrace', { ...facts, date: '2027-02-11' }));
     await button(page, t('home.pay')).click();
-    await payToday(page, t).click();
-    await expectShown(page, t('receipt.headline.succeeded'));
-    await comeBackOn(page, sandbox, '2027-02-20');
-    await expectShown(page, t('home.paidOff'));
+    await payOffForGood(page, t, sandbox);
     expect(await charged(sandbox, customer)).toEqual([34500]);
   });
 });

@@ -27,7 +27,8 @@ inBothLanguages(() => {
 
     await expect(shown(page, t('receipt.status.succeeded'), true)).toBeVisible();
     const { payments } = await sandbox.as<{ payments: Payment[] }>(customer, 'GET /payments');
-    await expectShown(page, payments[0]!.reference_no);
+    expect(payments).toHaveLength(1);
+    await expectShown(page, ...payments.map((payment) => payment.reference_no));
     await button(page, t('receipt.done')).click();
     await expect(balanceCard(page)).toContainText('$0.00');
     await expect(balanceCard(page)).toContainText(t('home.noAdvance'));

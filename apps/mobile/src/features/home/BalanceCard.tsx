@@ -56,12 +56,14 @@ export function BalanceCard({ home, canPay }: { home: Owing; canPay: boolean }):
       testID="balance-card"
       style={endsInLink && { paddingBottom: space.xs }}
     >
-      <Head home={home} label={t('home.amountDue')}>
+      <Head home={home} label={loan.on_hold ? t('home.balance') : t('home.amountDue')}>
         <Amount variant="amount" color={calm ? 'text' : 'owed'} cents={loan.balance_cents} />
         <Inline spread>
-          <Text variant="strong" style={{ flexShrink: 1 }}>
-            {t(isLate(home) ? 'home.wasDueOn' : 'home.dueOn', { date: loan.due_date })}
-          </Text>
+          {!loan.on_hold && (
+            <Text variant="strong" style={{ flexShrink: 1 }}>
+              {t(isLate(home) ? 'home.wasDueOn' : 'home.dueOn', { date: loan.due_date })}
+            </Text>
+          )}
           <Badge tone={calm ? 'neutral' : 'owed'} label={wordDaysLeft(t, home)} />
         </Inline>
         {processing > 0 && (

@@ -2,7 +2,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, Text, useAnnouncement } from '../../components';
+import { Button, EmptyState, Spinner, Text, useAnnouncement } from '../../components';
 import { useOffline } from '../../state/connection';
 import { retryPayment, type Pending } from './attempt';
 import { CallButton } from './HelpButtons';
@@ -29,7 +29,9 @@ export function PendingPayment({ pending }: { pending: Pending }): ReactElement 
   return (
     <View role="status">
       <EmptyState icon={Hourglass} tone="neutral" title={title} message={message}>
-        {!sending && (
+        {sending ? (
+          <Spinner />
+        ) : (
           <>
             <Button
               label={t('common.retry')}
