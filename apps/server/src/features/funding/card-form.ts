@@ -7,13 +7,8 @@ import type { CardDetails } from '../../rails/card-processor';
 export const CARD_FIELDS = ['number', 'expiry', 'cvc', 'postal_code'] as const;
 export type CardField = (typeof CARD_FIELDS)[number];
 
-/** The browser checks these too, so that a slip does not cost a retyped card number. */
-export const PATTERNS = {
-  // A phone's number pad has no slash.
-  expiry: String.raw`\s*(0?[1-9]|1[0-2])\s*[\/.\-]?\s*(?:20)?(\d\d)\s*`,
-  cvc: String.raw`\s*\d{3,4}\s*`,
-};
-const EXPIRY = new RegExp(`^${PATTERNS.expiry}$`);
+// A phone's number pad has no slash.
+const EXPIRY = /^(0?[1-9]|1[0-2])\s*[/.-]?\s*(?:20)?(\d\d)$/;
 
 function passesLuhn(number: string): boolean {
   const values = [...number].reverse().map((digit, place) => Number(digit) * (1 + (place % 2)));
@@ -34,7 +29,7 @@ const formOn = (today: Day) =>
         return { month: month.padStart(2, '0'), year: `20${year}` };
       })
       .refine(({ month, year }) => `${year}-${month}` >= today.slice(0, 7), 'field.card_expired'),
-    cvc: typed.regex(new RegExp(`^${PATTERNS.cvc}$`), 'field.card_cvc'),
+    cvc: typed.regex(/^\d{3,4}$/, 'field.card_cvc'),
     postal_code: postalCodeField,
   });
 

@@ -1,6 +1,6 @@
 import type { Reader } from '../../http/routes';
 import type { TestCard } from '../../rails/card-processor';
-import { PATTERNS, type CardField, type CardForm } from './card-form';
+import type { CardField, CardForm } from './card-form';
 import { CARD_STYLE } from './card-style';
 
 class Markup {
@@ -48,7 +48,6 @@ function input({ t }: Reader, name: CardField, { errors, kept }: Omit<CardForm, 
   const hinted = name === 'expiry' || name === 'cvc';
   const note = error ? t(error) : hinted && t(`card_page.hint.${name}`);
   const checks = [
-    hinted && markup` pattern="${PATTERNS[name]}" title="${t(`field.card_${name}`)}"`,
     note && markup` aria-describedby="${name}-note"`,
     error && markup` aria-invalid="true"`,
   ].filter((attribute) => attribute instanceof Markup);
@@ -77,6 +76,7 @@ export interface FormView extends Omit<CardForm, 'card'> {
   testCards?: readonly TestCard[];
 }
 
+/** The browser's own checks are off, since it would word them in its language, not the reader's. */
 export function formPage(reader: PageReader, view: FormView): string {
   const { t } = reader;
   const { alert, testCards } = view;
@@ -86,7 +86,7 @@ ${
   alert &&
   markup`<div class="card alert" role="alert"><strong>${alert}</strong><p>${t('card_page.try_again')}</p></div>`
 }
-<form class="card" method="post">
+<form class="card" method="post" novalidate>
 ${input(reader, 'number', view)}
 <div class="pair">${input(reader, 'expiry', view)}${input(reader, 'cvc', view)}</div>
 ${input(reader, 'postal_code', view)}
