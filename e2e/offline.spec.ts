@@ -43,6 +43,12 @@ test.describe('installed', () => {
       /\$45\.00/,
     ]);
 
+    for (const address of ['/pay', '/due-date']) {
+      await page.goto(address);
+      await expect(shown(page, t('common.offline'))).toBeVisible();
+      await expect(page.getByRole('heading', { level: 1 })).not.toHaveText(t('common.loading'));
+    }
+
     const files = await page.evaluate(async () => {
       const [name = ''] = await caches.keys();
       return (await (await caches.open(name)).keys()).map((request) => request.url);

@@ -153,3 +153,15 @@ test('the reminders switch works by keyboard and is saved', async ({
   await expect(reminders).not.toBeChecked();
   await expect.poll(async () => (await sandbox.home(customer)).reminders).toEqual([]);
 });
+
+test('damaged saved data shows a way out, not a blank page', async ({ page, openAs, t }) => {
+  await openAs();
+  await expect(shown(page, '$345.00').first()).toBeVisible();
+  await page.addInitScript(() => {
+    const saved = localStorage.getItem('payday.cache') ?? '';
+    localStorage.setItem('payday.cache', saved.replace(/"due_date":"[\d-]+"/, '"due_date":"x"'));
+  });
+  await page.reload();
+  await page.getByRole('button', { name: t('crash.restart') }).click();
+  await expect(shown(page, '$345.00').first()).toBeVisible();
+});

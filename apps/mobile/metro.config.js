@@ -8,8 +8,8 @@ const UNUSED = [
   { from: 'zod', part: /locales\/index\.c?js$/ },
   // Sentences are plain text, so <Trans> and its HTML parser have no work.
   { from: 'react-i18next', part: /^\.\/(Icu)?Trans(WithoutContext)?\.js$/ },
-  // Lists are FlashLists, and none is animated.
-  { from: 'react-native-web', part: /\/Animated(Flat|Section)List$/ },
+  // Every list is a FlashList.
+  { from: 'react-native-web', part: /\/(Animated|exports\/)(Flat|Section|Virtualized)List$/ },
   // Browsers and phones both have XMLHttpRequest, which axios prefers.
   { from: 'axios', part: /^\.\/fetch\.js$/ },
 ];

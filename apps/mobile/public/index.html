@@ -28,11 +28,16 @@
       }
       /* Two rings, so that one of them shows on any ground. */
       [tabindex='0']:focus-visible,
-      :is(a, button, input, select, textarea):focus-visible {
+      :is(a, button):focus-visible {
         outline: 2px solid CanvasText !important;
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px Canvas;
       }
+      [data-input-box]:focus-within {
+        outline-width: 2px;
+        outline-style: solid;
+      }
+      [data-input-box] :is(input, select, textarea),
       [tabindex='-1']:focus {
         outline: none;
       }

@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import { Agent } from 'node:http';
 import { AppState } from 'react-native';
 import { device as mockDevice, resetDevice } from './device';
 import { notificationsModule as mockNotifications, resetCentre } from './notifications';
@@ -9,6 +10,7 @@ import { notificationsModule as mockNotifications, resetCentre } from './notific
 // Real requests, through Node in place of the phone's network stack.
 axios.defaults.adapter = 'http';
 axios.defaults.proxy = false;
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 jest.mock('../src/native/server', () => ({ serverUrl: process.env.DEMO_URL }));
 
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,4 +1,4 @@
-/* global BUILD, self, caches, fetch, URL */
+/* global BUILD */
 // Keeps the app's own files, so that it opens with no network. It never sees or stores an API reply.
 // The build script puts BUILD, with this release's version and files, in front of this text.
 const CACHE = `app-${BUILD.version}`;

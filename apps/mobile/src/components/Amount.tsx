@@ -8,7 +8,13 @@ interface AmountProps extends Omit<TextProps, 'children'> {
 
 export function Amount({ cents, variant = 'strong', style, ...rest }: AmountProps): ReactElement {
   return (
-    <Text variant={variant} style={[{ fontVariant: ['tabular-nums'] }, style]} {...rest}>
+    <Text
+      variant={variant}
+      // Any larger, and the main amount would break between its digits.
+      maxFontSizeMultiplier={variant === 'amount' ? 1.4 : undefined}
+      style={[{ fontVariant: ['tabular-nums'] }, style]}
+      {...rest}
+    >
       {formatCents(cents)}
     </Text>
   );

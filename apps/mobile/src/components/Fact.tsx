@@ -8,6 +8,8 @@ type FactProps = { label: string; color?: ColorName; total?: boolean } & (
   { cents: number } | { value: string }
 );
 
+const atEnd = { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' } as const;
+
 /** A label and its value on one line, as on a receipt. */
 export function Fact({ label, color, total, ...fact }: FactProps): ReactElement {
   return (
@@ -20,9 +22,14 @@ export function Fact({ label, color, total, ...fact }: FactProps): ReactElement 
         {label}
       </Text>
       {'cents' in fact ? (
-        <Amount cents={fact.cents} color={color} variant={total ? 'section' : 'strong'} />
+        <Amount
+          cents={fact.cents}
+          color={color}
+          variant={total ? 'section' : 'strong'}
+          style={atEnd}
+        />
       ) : (
-        <Text variant="strong" color={color} style={{ flexShrink: 1 }}>
+        <Text variant="strong" color={color} style={atEnd}>
           {fact.value}
         </Text>
       )}

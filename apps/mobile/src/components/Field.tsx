@@ -1,5 +1,5 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { makeStyles, radius, size, space, typeScale } from '../design';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -26,7 +26,7 @@ export function FieldError({ id, error }: { id?: string; error?: string }): Reac
   ) : null;
 }
 
-/** A label above a control, with its hint and error below and tied to it. */
+/** A label above a control, with its error, or else its hint, below and tied to it. */
 export function Field({
   label,
   hint,
@@ -34,7 +34,6 @@ export function Field({
   children,
 }: FieldProps & { children: (labels: ControlLabels) => ReactNode }): ReactElement {
   const id = useId();
-  const notes = [error && `${id}-error`, hint && `${id}-hint`].filter(Boolean).join(' ');
   return (
     <View style={{ gap: space.xs }}>
       <Text variant="label" aria-hidden>
@@ -43,15 +42,27 @@ export function Field({
       {children({
         'aria-label': label,
         'aria-invalid': Boolean(error),
-        'aria-describedby': notes || undefined,
+        'aria-describedby': error || hint ? id : undefined,
       })}
-      <FieldError id={`${id}-error`} error={error} />
-      {hint ? (
-        <Text id={`${id}-hint`} variant="caption" color="muted">
+      <FieldError id={id} error={error} />
+      {hint && !error ? (
+        <Text id={id} variant="caption" color="muted">
           {hint}
         </Text>
       ) : null}
     </View>
+  );
+}
+
+/** An input's outline. In a browser, index.html rings it while the input has the focus. */
+export function InputBox({ error, style, ...rest }: ViewProps & { error?: string }): ReactElement {
+  const styles = useInputStyles();
+  return (
+    <View
+      {...rest}
+      {...(Platform.OS === 'web' && { dataSet: { inputBox: true } })}
+      style={[styles.box, Boolean(error) && styles.invalid, style]}
+    />
   );
 }
 
@@ -61,10 +72,11 @@ export const useInputStyles = makeStyles((colors) => ({
     minHeight: size.touch,
     borderWidth: 1,
     borderColor: colors.outline,
+    outlineColor: colors.primary,
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  invalid: { borderColor: colors.error },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
   line: { flexDirection: 'row', alignItems: 'center' },
   text: {
     fontSize: typeScale.body.fontSize,

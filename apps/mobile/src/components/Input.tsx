@@ -4,7 +4,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, radius, size, space, useColors } from '../design';
-import { Field, useInputStyles, type FieldProps } from './Field';
+import { Field, InputBox, useInputStyles, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,7 +23,7 @@ export function Input({ label, hint, error, before, after, ...rest }: InputProps
   return (
     <Field label={label} hint={hint} error={error}>
       {(labels) => (
-        <View style={[input.box, input.line, Boolean(error) && input.invalid]}>
+        <InputBox error={error} style={input.line}>
           {before ? <View style={styles.before}>{before}</View> : null}
           <TextInput
             {...labels}
@@ -33,7 +33,7 @@ export function Input({ label, hint, error, before, after, ...rest }: InputProps
             style={[input.text, styles.entry, rest.multiline && styles.tall]}
           />
           {after}
-        </View>
+        </InputBox>
       )}
     </Field>
   );

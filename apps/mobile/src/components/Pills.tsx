@@ -20,6 +20,7 @@ export function Pills<Value extends string>({
   onChange,
 }: PillsProps<Value>): ReactElement {
   const styles = useStyles();
+  const many = options.length > 4;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -33,7 +34,13 @@ export function Pills<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.pill, chosen && styles.chosen]}>
-              <Text variant="label" color={chosen ? 'onPrimary' : 'text'} lang={option.lang} center>
+              <Text
+                variant={many ? 'caption' : 'label'}
+                style={styles.words}
+                color={chosen ? 'onPrimary' : 'text'}
+                lang={option.lang}
+                center
+              >
                 {option.label}
               </Text>
             </View>
@@ -48,10 +55,11 @@ const useStyles = makeStyles((colors) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    paddingHorizontal: space.xs,
     borderRadius: size.touch / 2,
     backgroundColor: colors.sunken,
   },
-  target: { flexGrow: 1, maxWidth: '100%', padding: space.xs, borderRadius: radius.pill },
+  target: { flexGrow: 1, maxWidth: '100%', paddingVertical: space.xs, borderRadius: radius.pill },
   pill: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -59,5 +67,6 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: space.xs,
     borderRadius: radius.pill,
   },
+  words: { fontWeight: '600' },
   chosen: { backgroundColor: colors.primary },
 }));

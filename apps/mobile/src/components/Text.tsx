@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, useColors, type ColorName, type TextVariant } from '../design';
+import { cappedSize, typeScale, useColors, type ColorName, type TextVariant } from '../design';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -28,6 +28,7 @@ export function Text({
       {...rest}
       style={[
         typeScale[variant],
+        rest.maxFontSizeMultiplier ? cappedSize(variant, rest.maxFontSizeMultiplier) : null,
         { color: colors[color] },
         center && { textAlign: 'center' },
         style,

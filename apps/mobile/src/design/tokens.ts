@@ -85,3 +85,17 @@ export const typeScale = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typeScale;
+
+/** What `maxFontSizeMultiplier` does on a phone, for a browser. */
+export function cappedSize(variant: TextVariant, multiplier: number): TextStyle {
+  const cap = (length: unknown): number =>
+    (typeof length === 'string'
+      ? `min(${length}, ${parseFloat(length) * 16 * multiplier}px)`
+      : length) as number;
+  const { fontSize, lineHeight } = typeScale[variant];
+  return { fontSize: cap(fontSize), lineHeight: cap(lineHeight) };
+}
+
+/** The font that react-native-web gives text, for the browser's own controls. */
+export const WEB_FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { radius, size, space, typeScale, useColors } from '../design';
+import { radius, size, space, typeScale, useColors, WEB_FONT } from '../design';
 import type { DayPickerProps } from './DayPicker.types';
 
 export function DayPicker({
@@ -32,7 +32,7 @@ export function DayPicker({
         borderRadius: radius.control,
         background: 'none',
         color: colors.text,
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily: WEB_FONT,
         fontSize: typeScale.body.fontSize,
       }}
     />

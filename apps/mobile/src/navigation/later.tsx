@@ -9,7 +9,7 @@ import type { ScreenName } from './routes';
 // every screen that needs zod, the form kit or FlashList belongs in `rest`.
 const chunks = {
   money: () => import('./moneyScreens'),
-  // The HTML renderer is as big as all of `rest`.
+  // The HTML renderer alone is over 100 kB.
   article: () => import('./articleScreens'),
   rest: () => import('./laterScreens'),
 };

@@ -2,11 +2,11 @@ import { formatFullDay } from '@payday/locales';
 import { isDay, type Day } from '@payday/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { capitalized } from '../../i18n/capitalized';
 import { DayPicker } from '../../native/DayPicker';
 import { useLanguage } from '../../state/language';
-import { Field, useInputStyles, type FieldProps } from '../Field';
+import { Field, InputBox, useInputStyles, type FieldProps } from '../Field';
 
 export interface DateInputProps extends FieldProps {
   /** A day, or '' for none. */
@@ -54,7 +54,7 @@ export function DateInput({
   return (
     <Field label={label} hint={[spelled, hint].filter(Boolean).join('\n')} error={problem}>
       {(labels) => (
-        <View style={[styles.box, Boolean(problem) && styles.invalid]}>
+        <InputBox error={problem}>
           <DayPicker
             {...labels}
             {...picker}
@@ -65,7 +65,7 @@ export function DateInput({
             language={language}
             textStyle={styles.text}
           />
-        </View>
+        </InputBox>
       )}
     </Field>
   );

@@ -3,8 +3,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { makeStyles, radius, size, space, useColors } from '../../design';
-import { Field, useInputStyles, type FieldProps } from '../Field';
+import { makeStyles, radius, size, space, useColors, WEB_FONT } from '../../design';
+import { Field, InputBox, useInputStyles, type FieldProps } from '../Field';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -40,7 +40,7 @@ export function SelectInput<Value extends string | number>({
   return (
     <Field {...field}>
       {(labels) => (
-        <View style={[input.box, Boolean(field.error) && input.invalid]}>
+        <InputBox error={field.error}>
           {wheel && (
             <Touchable
               {...labels}
@@ -72,7 +72,12 @@ export function SelectInput<Value extends string | number>({
               ))}
             </Picker>
           )}
-        </View>
+          {Platform.OS === 'web' && (
+            <View style={styles.chevron}>
+              <Icon glyph={ChevronDown} color="muted" />
+            </View>
+          )}
+        </InputBox>
       )}
     </Field>
   );
@@ -81,8 +86,19 @@ export function SelectInput<Value extends string | number>({
 const useStyles = makeStyles((colors) => ({
   opener: { paddingHorizontal: space.md },
   words: { flex: 1 },
+  chevron: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: space.md,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   ink: { color: colors.text },
   select: {
+    ...({ appearance: 'none' } as object),
+    fontFamily: WEB_FONT,
+    paddingRight: size.touch,
     width: '100%',
     minHeight: size.touch,
     borderWidth: 0,

@@ -14,7 +14,7 @@ test('History lists, filters and opens rows, and rewords them with the language'
   await press('Español', 'radio');
   await pressTab('History');
   await press(/Descuento VIP/);
-  expect(await screen.findByText('Saldo resultante')).toBeOnTheScreen();
+  expect(await screen.findByText('Saldo que quedó')).toBeOnTheScreen();
   expect(screen.getByText('$347.50')).toBeOnTheScreen();
 });
 

@@ -1,0 +1,9 @@
+import * as article from './articleScreens';
+import * as rest from './laterScreens';
+import * as money from './moneyScreens';
+import { routes } from './routes';
+
+test('every route has a screen, and every screen a route', () => {
+  const screens = ['Welcome', 'Home', ...[article, rest, money].flatMap(Object.keys)];
+  expect(screens.sort()).toEqual(Object.keys(routes).sort());
+});
