@@ -1,0 +1,15 @@
+import type { Journeys } from '../walker';
+import { accountJourneys } from './account';
+import { entryJourneys } from './entry';
+import { homeJourneys } from './home';
+import { paymentJourneys } from './payments';
+import { troubleJourneys } from './trouble';
+
+/** Every screen and state that is checked. A screen that is missing here fails the walk. */
+export const JOURNEYS: Journeys = {
+  ...homeJourneys,
+  ...paymentJourneys,
+  ...entryJourneys,
+  ...accountJourneys,
+  ...troubleJourneys,
+};
