@@ -6,12 +6,12 @@ import { z } from 'zod';
 import { request } from '../../api/client';
 import { setProfile, useProfile, type Profile } from '../../api/queries';
 import { Button, FailureNotice, Loaded, Screen, Text } from '../../components';
-import { TextField, useZodForm } from '../../components/form';
+import { useZodForm } from '../../components/form';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useFormRequest } from '../../components/form/useFormRequest';
 import { useNav } from '../../navigation/hooks';
 import { CodeForm } from './CodeForm';
-import { emailInput } from './emailInput';
+import { EmailField } from './EmailField';
 
 async function proposeEmail(email: string): Promise<void> {
   setProfile((await request('PATCH /profile', { body: { email } })).customer);
@@ -67,11 +67,9 @@ function ChangeEmail({ profile }: { profile: Profile }): ReactElement {
   ) : (
     <>
       <Text color="muted">{t('auth.emailLead', { email: profile.email })}</Text>
-      <TextField
+      <EmailField
         control={form.control}
-        name="email"
         label={t('auth.newEmail')}
-        {...emailInput}
         onSubmitEditing={sending.submit}
       />
       <SubmitButton label={t('auth.sendCode')} sending={sending} />

@@ -6,11 +6,11 @@ import { request } from '../../api/client';
 import { refusalCode } from '../../api/failure';
 import { signIn } from '../../api/signIn';
 import { Button, FailureNotice, Notice, Screen, Stack } from '../../components';
-import { PasswordField, TextField, useZodForm } from '../../components/form';
+import { PasswordField, useZodForm } from '../../components/form';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { useFormRequest } from '../../components/form/useFormRequest';
 import { useNav } from '../../navigation/hooks';
-import { emailInput } from './emailInput';
+import { EmailField } from './EmailField';
 import { askForCode } from './mailedCode';
 
 export function SignInScreen(): ReactElement {
@@ -47,14 +47,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen title={t('auth.signIn')}>
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('auth.email')}
-        {...emailInput}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
       <PasswordField
         control={form.control}
         name="password"

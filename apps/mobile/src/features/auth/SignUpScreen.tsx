@@ -9,7 +9,7 @@ import { SubmitButton } from '../../components/form/SubmitButton';
 import { useFormRequest } from '../../components/form/useFormRequest';
 import { useNav, useParams } from '../../navigation/hooks';
 import { useLanguage } from '../../state/language';
-import { emailInput } from './emailInput';
+import { EmailField } from './EmailField';
 import { askForCode } from './mailedCode';
 
 const SignUpForm = SignUpInput.extend({
@@ -40,14 +40,7 @@ function SignUp({ referralCode }: { referralCode: string }): ReactElement {
   return (
     <Screen title={t('auth.signUpTitle')}>
       <Text color="muted">{t('auth.signUpLead')}</Text>
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('auth.email')}
-        {...emailInput}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
       <PasswordField
         control={form.control}
         name="password"
