@@ -1,4 +1,5 @@
 import type { Home } from '@payday/contract';
+import { formatPhone } from '@payday/locales';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -50,7 +51,14 @@ export function ChangeRefused({ home, reason }: { home: Home; reason: string }):
                 onPress={() => nav.navigate('Pay', { amount_cents: least })}
               />
             )}
-            {call && <Row icon={Phone} title={call.label} onPress={call.onPress} />}
+            {call && (
+              <Row
+                icon={Phone}
+                title={t('pay.callUs')}
+                caption={formatPhone(call.phone)}
+                onPress={call.onPress}
+              />
+            )}
             <Row
               icon={LifeBuoy}
               title={t('pay.askForHelp')}

@@ -10,15 +10,24 @@ export const askForHelp = (): void => openTab('Support', { hardship: true });
 
 export const goHome = (): void => openTab('Home');
 
-/** The label holds the number, for a device that cannot place the call. */
-export function useSupportCall(): { label: string; onPress: () => void } | null {
-  const { t } = useTranslation();
+/** Gives the number too, to be shown for a device that cannot place the call. */
+export function useSupportCall(): { phone: string; onPress: () => void } | null {
   const phone = useConfig().data?.lender.phone;
   if (!phone) return null;
-  return { label: t('pay.call', { phone }), onPress: () => void openLink(`tel:${phone}`) };
+  return { phone, onPress: () => void openLink(`tel:${phone}`) };
 }
 
 export function CallButton(): ReactElement | null {
+  const { t } = useTranslation();
   const call = useSupportCall();
-  return call && <Button variant="text" icon={Phone} {...call} />;
+  return (
+    call && (
+      <Button
+        variant="text"
+        icon={Phone}
+        label={t('pay.call', { phone: call.phone })}
+        onPress={call.onPress}
+      />
+    )
+  );
 }
