@@ -1,5 +1,5 @@
 import type { Language } from '@payday/contract/codes';
-import { formatCents, type Day } from '@payday/rules';
+import { formatCents, remembering, type Day } from '@payday/rules';
 
 type Formatter<T> = (value: T, language: Language) => string;
 
@@ -8,14 +8,13 @@ function calendarFormat(
   options: Intl.DateTimeFormatOptions,
   toDate: (value: string) => string = (day) => `${day}T12:00:00Z`,
 ): Formatter<string> {
-  const formats: Partial<Record<Language, Intl.DateTimeFormat>> = {};
-  return (value, language) => {
-    formats[language] ??= new Intl.DateTimeFormat(`${language}-US`, {
-      ...options,
-      timeZone: 'UTC',
-    });
-    return formats[language].format(new Date(toDate(value)));
-  };
+  const formatIn = remembering(
+    (language: Language) =>
+      new Intl.DateTimeFormat(`${language}-US`, { ...options, timeZone: 'UTC' }),
+  );
+  return remembering((value: string, language: Language) =>
+    formatIn(language).format(new Date(toDate(value))),
+  );
 }
 
 const weekdayAndDate = calendarFormat({ weekday: 'long', month: 'long', day: 'numeric' });

@@ -7,6 +7,7 @@ export * from './money';
 export * from './offers';
 export * from './paydays';
 export * from './payments';
+export * from './remembering';
 export * from './reminders';
 export * from './states';
 export * from './vip';

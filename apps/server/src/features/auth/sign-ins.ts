@@ -2,6 +2,7 @@ import { addSeconds, type Instant } from '@payday/rules/zones';
 import { and, eq, gt, ne } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Connection } from '../../db/database';
+import { gathering } from '../../db/gathering';
 import type { Caller } from '../../http/routes';
 import { hashToken, newToken } from '../../security/tokens';
 import { signIns } from './tables';
@@ -26,17 +27,23 @@ export async function startSignIn(
   return token;
 }
 
-const FIND_CALLER = {
-  name: 'find_caller',
-  text: `select c.id as "customerId", c.language, s.token_hash as "tokenHash"
-    from sign_ins s join customers c on c.id = s.customer_id
-    where s.token_hash = $1 and s.expires_at > $2`,
+const FIND_CALLERS = {
+  name: 'find_callers',
+  text: `select (
+      select json_build_object('customerId', c.id, 'language', c.language, 'tokenHash', hash)
+      from sign_ins s join customers c on c.id = s.customer_id
+      where s.token_hash = hash and s.expires_at > $2
+    ) as caller from json_array_elements_text($1::text::json) hash`,
 };
 
-export async function findCaller(ctx: Context, token: string): Promise<Caller | null> {
-  const [caller] = await ctx.db.run<Caller>(FIND_CALLER, [hashToken(token), ctx.clock.now()]);
-  return caller ?? null;
-}
+const callerOfHash = gathering<string, Caller | null>(async (ctx, hashes) => {
+  const values = [JSON.stringify(hashes), ctx.clock.now()];
+  const rows = await ctx.db.run<{ caller: Caller | null }>(FIND_CALLERS, values);
+  return rows.map((row) => row.caller);
+});
+
+export const findCaller = (ctx: Context, token: string): Promise<Caller | null> =>
+  callerOfHash(ctx, hashToken(token));
 
 export async function endSignIn(db: Connection, tokenHash: string): Promise<void> {
   await db.orm.delete(signIns).where(eq(signIns.token_hash, tokenHash));
