@@ -62,7 +62,7 @@ function findLayoutFaults(): string[] {
       const boxes = boxesOf(node, index, word.length);
       for (const box of boxes) place(node, box);
       // Only an address may be longer than a line.
-      const split = new Set(boxes.map((box) => Math.round(box.bottom / box.height))).size > 1;
+      const split = boxes.some((box) => box.top > (boxes[0]?.top ?? 0) + box.height / 2);
       if (split && !/@/.test(node.textContent ?? '')) faults.add(`broken word: "${word}"`);
     }
   }

@@ -61,7 +61,8 @@ const FOREIGN_TO: Record<string, Set<string> | undefined> = {
 };
 
 const groups = Object.keys(locales.CATALOGS.en).join('|');
-const ADDRESS = /\S+@\S+|https?:\S+/g;
+/** Addresses, and the random letters of reference numbers and referral codes. */
+const NOT_PROSE = /\S+@\S+|https?:\S+|\b([A-Z\d]{4}-?){2,3}\b/g;
 const SLIPS = {
   'raw key': new RegExp(`\\b(${groups})\\.[a-zA-Z]{2}|\\b[a-z]+_[a-z_]+\\b`),
   'unfilled placeholder':
@@ -102,7 +103,7 @@ export async function wordingFaults(page: Page, language: Language, names: strin
   const pageLang = passages[0]?.lang;
   if (pageLang !== language) faults.push(`wrong lang: the page says "${pageLang}"`);
   for (const { text, lang } of passages) {
-    const prose = [ADDRESS, ...names, ...languageNames].reduce<string>(
+    const prose = [NOT_PROSE, ...names, ...languageNames].reduce<string>(
       (rest, name) => rest.replaceAll(name, 'X'),
       text,
     );

@@ -8,7 +8,7 @@ export const CARD_STYLE = `
     --on-primary: #003824; --text: #E2E8E2; --muted: #9AA49C; --line: #38433C; --error: #FFB4AB; }
 }
 * { box-sizing: border-box; margin: 0; }
-body { background: var(--page); color: var(--text); font: 1rem/1.4 system-ui, sans-serif;
+body { background: var(--page); color: var(--text); font: 1rem/1.4 -apple-system, 'Segoe UI', Roboto, sans-serif;
   overflow-wrap: anywhere; }
 main { display: grid; gap: 12px; max-width: 480px; margin: auto; padding: 24px 16px; }
 h1 { font-size: 1.75rem; line-height: 1.2; }
