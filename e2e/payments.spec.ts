@@ -76,7 +76,14 @@ test('what is open is scheduled from Home, and canceled there', async ({
   await expectShown(page, t('receipt.headline.scheduled'));
   await button(page, t('receipt.done')).click();
   await expect(page.getByTestId('outlook')).toContainText(t('home.outlook.coveredTitle'));
-  await expectShown(page, t('home.payments.cancelUntil', { date: '2027-02-07', time: '15:00' }));
+  await expectShown(
+    page,
+    t('home.payments.cancelUntil', {
+      date: '2027-02-07',
+      time: '15:00',
+      zone: t('zone.America/Los_Angeles'),
+    }),
+  );
 
   await button(page, t('home.payments.cancelNamed', facts)).click();
   await button(page, t('home.payments.cancelYes')).click();

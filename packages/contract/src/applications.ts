@@ -12,6 +12,7 @@ import {
   idParams,
   Instant,
   lineField,
+  LocalTime,
   ssnLast4Field,
 } from './fields';
 import { BankAccountInput, FundingMethod } from './funding';
@@ -78,7 +79,7 @@ export const Application = z.object({
   grace_days: z.int().nullable(),
   returned_fee_cents: Cents.nullable(),
   expires_at: Instant.nullable(),
-  expires_local: z.object({ date: Day, time: z.string() }).nullable(),
+  expires_local: LocalTime.nullable(),
   /** Where the advance goes. */
   funding_method: FundingMethod.nullable(),
 });

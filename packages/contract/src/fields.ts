@@ -75,6 +75,9 @@ export const idParams = z.object({ id: idField });
 export const Id = z.string().meta({ format: 'uuid' });
 export const Day = z.string().meta({ format: 'date' });
 export const Instant = z.string().meta({ format: 'date-time' });
+/** A moment on the clock of an IANA zone. `time` is `HH:mm`. */
+export const LocalTime = z.object({ date: Day, time: z.string(), zone: z.string() });
+export type LocalTime = z.infer<typeof LocalTime>;
 export const Cents = z.int();
 export const Values = z.record(z.string(), z.union([z.string(), z.number()]));
 export type Values = z.infer<typeof Values>;

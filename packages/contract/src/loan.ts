@@ -2,7 +2,7 @@ import { LOAN_STATUSES, OUTLOOK_STATUSES, REMINDER_KINDS } from '@payday/rules';
 import { z } from 'zod';
 import { MEMO_CODES, PAYMENT_STATUSES, TRANSACTION_TYPES } from './codes';
 import type { Endpoint } from './endpoint';
-import { Cents, choiceField, Day, Id, Instant, languageField, Values } from './fields';
+import { Cents, choiceField, Day, Id, Instant, languageField, LocalTime, Values } from './fields';
 import { FundingMethod } from './funding';
 
 export const Loan = z.object({
@@ -39,7 +39,7 @@ export const Payment = z.object({
   can_cancel: z.boolean(),
   cancel_until: Instant.nullable(),
   /** The same cut-off on the customer's own clock. */
-  cancel_until_local: z.object({ date: Day, time: z.string() }).nullable(),
+  cancel_until_local: LocalTime.nullable(),
   created_at: Instant,
 });
 export type Payment = z.infer<typeof Payment>;

@@ -35,7 +35,11 @@ export type SupportHours = z.infer<typeof SupportHours>;
 export const supportEndpoints = {
   'GET /support-messages': {
     summary: "Messages with staff's replies, newest first, and the opening hours",
-    reply: z.object({ support_messages: z.array(SupportMessage), hours: z.array(SupportHours) }),
+    reply: z.object({
+      support_messages: z.array(SupportMessage),
+      hours: z.array(SupportHours),
+      zone: z.string(),
+    }),
   },
   'POST /support-messages': {
     summary: 'Send a message. One marked as hardship holds the late fee until it is answered',

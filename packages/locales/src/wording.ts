@@ -1,7 +1,7 @@
 // Stored codes become sentences here, for the server and the app alike.
 import type { FundingMethod, Transaction, Values } from '@payday/contract';
 import type { ErrorCode } from '@payday/contract/codes';
-import { isLackOfFunds, returnMeaning, type Cents, type Day } from '@payday/rules';
+import { isLackOfFunds, returnMeaning, type Cents, type Day, type Zone } from '@payday/rules';
 import type { CatalogKey, Translate } from './translator';
 
 export type MaskedMethod = Pick<FundingMethod, 'kind' | 'brand' | 'last4'>;
@@ -41,6 +41,15 @@ export const wordMemo = (
   t: Translate,
   row: Pick<Transaction, 'memo_code' | 'memo_values'>,
 ): string => t(`memo.${row.memo_code}`, { replace: row.memo_values });
+
+/**
+ * Gives the values for a sentence that names a time, with its zone in words. "Your time" would be
+ * an hour off for someone in the east of a state that has two zones.
+ */
+export const withZoneName = <V extends { zone: string }>(t: Translate, values: V): V => ({
+  ...values,
+  zone: t(`zone.${values.zone as Zone}`),
+});
 
 export interface AuthorizedDebit {
   lender: string;

@@ -137,7 +137,7 @@ describe.each(['UTC', 'America/Phoenix', 'Pacific/Honolulu', 'Asia/Tokyo'])(
           fc.constantFrom('00:00', '09:00', '23:59'),
           (date, timeZone, time) => {
             const instant = instantOf(date, time, timeZone);
-            expect(wallTimeAt(instant, timeZone)).toEqual({ date, time });
+            expect(wallTimeAt(instant, timeZone)).toEqual({ date, time, zone: timeZone });
             expect(dayAt(instant, timeZone)).toBe(
               new Date(instant).toLocaleDateString('sv', { timeZone }),
             );

@@ -10,6 +10,7 @@ export interface WallTime {
   date: Day;
   /** `HH:mm` */
   time: string;
+  zone: string;
 }
 
 const HOUR_MS = 3_600_000;
@@ -31,7 +32,7 @@ const offsetAt = (ms: number, zone: string): number => offsetInHour(Math.floor(m
 const wallTimeInMinute = remembering((minute: string, zone: string): Readonly<WallTime> => {
   const ms = Date.parse(`${minute}Z`);
   const shifted = new Date(ms + offsetAt(ms, zone)).toISOString();
-  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16), zone };
 });
 
 export const wallTimeAt = (instant: Instant, zone: string): Readonly<WallTime> =>

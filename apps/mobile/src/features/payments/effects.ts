@@ -1,6 +1,6 @@
 // What a payment or a change would do, in sentences that are shown before it is confirmed.
 import type { FundingMethod, Home, Payment } from '@payday/contract';
-import { wordMethodInSentence, type Translate } from '@payday/locales';
+import { withZoneName, wordMethodInSentence, type Translate } from '@payday/locales';
 import { shrinkToPayable, type Day, type PlannedPayment, type Revision } from '@payday/rules';
 import { isLate, scheduledOf, type Owing } from './standing';
 
@@ -77,7 +77,7 @@ export function wordProgress(t: Translate, payment: Payment): string | undefined
   }
   if (status !== 'scheduled') return undefined;
   return payment.can_cancel && cutoff
-    ? t('home.payments.cancelUntil', cutoff)
+    ? t('home.payments.cancelUntil', withZoneName(t, cutoff))
     : t('home.payments.tooLate');
 }
 

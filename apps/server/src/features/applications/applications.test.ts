@@ -31,7 +31,7 @@ describe('applying', () => {
       first_due_date: '2027-02-19',
       due_on_payday: true,
       apr_bps: 30_417,
-      expires_local: { date: '2027-02-04', time: '09:00' },
+      expires_local: { date: '2027-02-04', time: '09:00', zone: 'America/Chicago' },
       funding_method: { last4: '5544' },
     });
     expect(await latest(send)).toEqual(application);

@@ -40,7 +40,10 @@ describe('funding methods', () => {
     const ana = await demo.customer();
     const { status, body } = await ana.send('POST /funding-methods', BANK);
     expect(status).toBe(201);
-    expect(body.funding_method).toMatchObject({ label: 'Checking •••• 3498', is_default: false });
+    expect(body.funding_method).toMatchObject({
+      label: 'Checking ••••\u00a03498',
+      is_default: false,
+    });
     expect((await ana.send('POST /funding-methods', BANK)).body).toEqual(body);
     const wrong = await ana.send('POST /funding-methods', { ...BANK, routing_number: '021000022' });
     expect(Object.keys(wrong.body.error.fields)).toEqual(['routing_number']);
@@ -127,7 +130,9 @@ describe('the card page', () => {
       const answers = await Promise.all([1, 2].map(() => page.send({ ...CARD, expiry })));
       for (const { headers } of answers) expect(headers.location).toBe(`${BACK}?result=saved`);
       await page.send({ ...CARD, number: '4242424242424242' });
-      expect((await methodsOf(ana)).slice(2)).toMatchObject([{ label: 'Mastercard •••• 4444' }]);
+      expect((await methodsOf(ana)).slice(2)).toMatchObject([
+        { label: 'Mastercard ••••\u00a04444' },
+      ]);
       expect((await page.open()).statusCode).toBe(410);
     },
   );

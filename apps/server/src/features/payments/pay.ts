@@ -14,9 +14,9 @@ export interface Paid {
   payment: PaymentRow;
 }
 
-/** Sees a card paid today through to its outcome. A repeat thereby waits for the first request. */
+/** Sees a card charge through to its outcome. A repeat thereby waits for the first request. */
 async function finish(ctx: Context, account: Account, payment: PaymentRow): Promise<Paid> {
-  if (!isCharging(payment) || payment.accepted) return { account, payment };
+  if (!isCharging(payment)) return { account, payment };
   const result = await askProcessor(ctx, chargeOf(account, payment, account.attempt !== null));
   const after = await changeAccountInGroup(
     ctx,

@@ -30,6 +30,7 @@ export const supportRoutes: Handlers = {
     return {
       support_messages: rows.map((row) => presentMessage(row, zone)),
       hours: hoursIn(zone, ctx.settings.lender, account.now),
+      zone,
     };
   },
   async 'POST /support-messages'({ ctx, customerId, body }) {

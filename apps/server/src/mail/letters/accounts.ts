@@ -1,5 +1,10 @@
 import type { DeclineReason } from '@payday/contract';
-import { wordMethodInSentence, type MaskedMethod, type Translate } from '@payday/locales';
+import {
+  withZoneName,
+  wordMethodInSentence,
+  type MaskedMethod,
+  type Translate,
+} from '@payday/locales';
 import { REVIEW_DAYS, type Cents, type Day } from '@payday/rules';
 import type { WallTime } from '@payday/rules/zones';
 import type { Draft, Writers } from '../draft';
@@ -82,7 +87,7 @@ export const accountWriters: Writers<AccountLetter> = {
   offer: ({ terms, expires }, { t }) => ({
     subject: t('mail.offer.subject', { amount: terms.amount }),
     paragraphs: [
-      t('mail.offer.body', { ...expires }),
+      t('mail.offer.body', { ...withZoneName(t, expires) }),
       ...wordDisclosure(t, terms),
       t('mail.offer.restated'),
     ],

@@ -1,4 +1,9 @@
-import { wordFailure, wordMethodInSentence, type MaskedMethod } from '@payday/locales';
+import {
+  withZoneName,
+  wordFailure,
+  wordMethodInSentence,
+  type MaskedMethod,
+} from '@payday/locales';
 import type { Cents, Day } from '@payday/rules';
 import type { WallTime } from '@payday/rules/zones';
 import type { Desk, Writers } from '../draft';
@@ -43,7 +48,9 @@ export const paymentWriters: Writers<PaymentLetter> = {
       paragraphs: [
         changed && t('mail.withdrawal.changed'),
         t(`mail.withdrawal.${debit.method.kind}`, values),
-        until ? t('mail.withdrawal.cancel', { ...until }) : t('mail.withdrawal.no_cancel'),
+        until
+          ? t('mail.withdrawal.cancel', { ...withZoneName(t, until) })
+          : t('mail.withdrawal.no_cancel'),
         t('mail.reference', values),
       ],
     };
