@@ -74,7 +74,7 @@ try {
   const file = join(import.meta.dirname, `${manifest.version}.sql`);
   // Without the \restrict lines, which an older psql does not know.
   const dump = lender.tool('pg_dump', '--no-owner', '--no-privileges');
-  writeFileSync(file, dump.replace(/^(\\(un)?restrict .*|--.*|)\n/gm, ''));
+  writeFileSync(file, dump.replace(/^(\\(un)?restrict .*|--( .*)?|)\n/gm, ''));
   console.log(`Wrote ${file}`);
 } finally {
   await cleanUp();
