@@ -70,14 +70,21 @@ export function SupportScreen(): ReactElement {
   // A tab stays mounted, so this is what looks for new answers on each return to it.
   const support = useRead('GET /support-messages', { enabled: useIsFocused(), staleTime: 0 });
   const phone = useConfig().data?.lender.phone;
+  const call = phone ? <CallButton phone={phone} /> : null;
   const messages = support.data?.support_messages ?? [];
   return (
     <Screen title={t('tabs.Support')} onRefresh={support.refetch}>
-      <Card>
-        <SectionTitle>{t('support.hours')}</SectionTitle>
-        <Loaded query={support}>{({ hours }) => <Hours hours={hours} />}</Loaded>
-        {phone ? <CallButton phone={phone} /> : null}
-      </Card>
+      <Loaded query={support}>
+        {({ hours }) => (
+          <Card>
+            <SectionTitle>{t('support.hours')}</SectionTitle>
+            <Hours hours={hours} />
+            {call}
+          </Card>
+        )}
+      </Loaded>
+      {/* The phone matters most when our server cannot be reached. */}
+      {!support.data && call}
       <SectionTitle>{t('support.write')}</SectionTitle>
       <MessageForm />
       {messages.length > 0 && <SectionTitle>{t('support.messages')}</SectionTitle>}
