@@ -2,7 +2,7 @@ import type { Context } from '../../context';
 import { isOutage } from '../../db/outage';
 import { toInstant } from '../../db/columns';
 
-const BATCH = 200;
+const BATCH = 100;
 
 /** The customers whose wake-up time has come, a batch at a time, in bounded memory. */
 export async function* accountsDue(
