@@ -158,6 +158,7 @@ test.describe('in Spanish', () => {
     const customer = await openAs(NO_LOAN, '/apply');
     await submitApplication(page, t);
     await expect(shown(page, 'Cargo financiero', true)).toBeVisible();
+    await expect(shown(page, /hasta el jueves 4 de febrero, 10:00.*hora del Centro/)).toBeVisible();
     await page.getByRole('radio', { name: 'English' }).click();
     await expect(shown(page, 'Finance charge', true)).toHaveAttribute('lang', 'en');
 

@@ -1,5 +1,5 @@
 import { LANGUAGES, type Application, type Language } from '@payday/contract';
-import { wordAuthorization } from '@payday/locales';
+import { withZoneName, wordAuthorization } from '@payday/locales';
 import type { Day } from '@payday/rules';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
@@ -68,7 +68,7 @@ function OfferTerms({
         {terms.offered_cents < terms.requested_cents && (
           <Text>{t('offer.lessThanAsked', { amount: terms.requested_cents })}</Text>
         )}
-        <Text color="muted">{t('offer.expires', terms.expires_local)}</Text>
+        <Text color="muted">{t('offer.expires', withZoneName(t, terms.expires_local))}</Text>
       </Stack>
       {language !== 'en' && (
         <Pills

@@ -1,5 +1,5 @@
 import type { SupportHours } from '@payday/contract';
-import { formatWeekday } from '@payday/locales';
+import { formatWeekday, withZoneName } from '@payday/locales';
 import { useIsFocused } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState, type ReactElement } from 'react';
@@ -23,7 +23,7 @@ import { useLanguage } from '../../state/language';
 import { MessageCard } from './MessageCard';
 import { MessageForm } from './MessageForm';
 
-function Hours({ hours }: { hours: SupportHours[] }): ReactElement {
+function Hours({ hours, zone }: { hours: SupportHours[]; zone: string }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
@@ -41,7 +41,7 @@ function Hours({ hours }: { hours: SupportHours[] }): ReactElement {
         ))}
       </Inline>
       <Text variant="caption" color="muted">
-        {t('support.zone')}
+        {t('support.zone', withZoneName(t, { zone }))}
       </Text>
     </Stack>
   );
@@ -75,10 +75,10 @@ export function SupportScreen(): ReactElement {
   return (
     <Screen title={t('tabs.Support')} onRefresh={support.refetch}>
       <Loaded query={support}>
-        {({ hours }) => (
+        {({ hours, zone }) => (
           <Card>
             <SectionTitle>{t('support.hours')}</SectionTitle>
-            <Hours hours={hours} />
+            <Hours hours={hours} zone={zone} />
             {call}
           </Card>
         )}
