@@ -1,0 +1,47 @@
+// Expo's own Metro transformer, after two data files have lost what the app never reads.
+const { unstable_transformerPath } = require('expo/metro-config');
+const { readFileSync } = require('node:fs');
+const { createHash } = require('node:crypto');
+
+const expo = require(unstable_transformerPath);
+
+const only = (object, keep) =>
+  Object.fromEntries(Object.entries(object).filter(([key]) => keep(key)));
+
+/** Mail and the card page are worded by the server alone. */
+function appSentences(source) {
+  return JSON.stringify(
+    only(JSON.parse(source), (group) => !['mail', 'card_page'].includes(group)),
+  );
+}
+
+/** Only US numbers are accepted, and telling them apart takes just the countries that share +1. */
+function northAmericanPhones(source) {
+  const all = JSON.parse(source.slice(source.indexOf('{'), source.lastIndexOf('}') + 1));
+  const sharing = all.country_calling_codes[1];
+  return `export default ${JSON.stringify({
+    ...all,
+    country_calling_codes: { 1: sharing },
+    countries: only(all.countries, (country) => sharing.includes(country)),
+    nonGeographic: {},
+  })}`;
+}
+
+const TRIMS = [
+  { file: /packages[\\/]locales[\\/]\w+\.json$/, trim: appSentences },
+  { file: /libphonenumber-js[\\/]metadata\.min\.json\.js$/, trim: northAmericanPhones },
+];
+
+module.exports = {
+  ...expo,
+  transform(config, root, filename, data, options) {
+    const trim = TRIMS.find(({ file }) => file.test(filename))?.trim;
+    const source = trim ? Buffer.from(trim(data.toString())) : data;
+    return expo.transform(config, root, filename, source, options);
+  },
+  getCacheKey: (...parts) =>
+    createHash('sha256')
+      .update(expo.getCacheKey(...parts))
+      .update(readFileSync(__filename))
+      .digest('hex'),
+};
