@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import type { Connection } from '../../db/database';
+import type { Connection, Statement } from '../../db/database';
 import { gathering } from '../../db/gathering';
 import { found } from '../../refusal';
 import type { Account } from './account';
@@ -8,13 +8,15 @@ import { reconcile, refreshStatuses } from './reconcile';
 import { trackChanges } from './save';
 
 // The customer's row stands for their loans, payments and methods, and for what spans them.
-// The inner select hides the list's length, for which PostgreSQL would plan afresh on every call.
-const LOCK = {
-  name: 'lock_accounts',
-  text: `select id from customers where id = any((select $1::uuid[])::uuid[])
-    order by id for no key update`,
-};
-const LOCK_FREE = { name: 'lock_free_accounts', text: `${LOCK.text} skip locked` };
+// One look-up after another, in the order of their ids, so that two lists cannot deadlock.
+const lockStatement = (name: string, whenBusy = ''): Statement => ({
+  name,
+  text: `select wanted.id
+    from (select value::uuid as id from json_array_elements_text($1::text::json) order by id) wanted,
+    lateral (select from customers where id = wanted.id for no key update ${whenBusy}) locked`,
+});
+const LOCK = lockStatement('lock_accounts');
+const LOCK_FREE = lockStatement('lock_free_accounts', 'skip locked');
 
 export type Change<T> = (account: Account, tx: Connection) => T | Promise<T>;
 
@@ -53,9 +55,10 @@ export async function lockAccounts(
   wanted: Wanted[],
   { skipLocked = false } = {},
 ): Promise<(Account | null)[]> {
+  const ids = JSON.stringify(wanted.map((one) => one.customerId));
   // Two statements: one that waited for the lock would read what stood before the wait.
   const [locked, accounts] = await Promise.all([
-    tx.run<{ id: string }>(skipLocked ? LOCK_FREE : LOCK, [wanted.map((one) => one.customerId)]),
+    tx.run<{ id: string }>(skipLocked ? LOCK_FREE : LOCK, [ids]),
     loadAccounts(tx, wanted, ctx.clock),
   ]);
   const unclaimed = new Set(locked.map((row) => row.id));

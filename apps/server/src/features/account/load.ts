@@ -23,7 +23,8 @@ export interface Wanted extends Extras {
 
 /**
  * Any number of accounts in one round trip. Each is a subquery of its own, and the list is JSON,
- * so PostgreSQL keeps one plan of index look-ups however long the list is.
+ * so PostgreSQL keeps one plan of index look-ups however long the list is. The `offset 0` keeps
+ * it from finding a named payment by reading all of the customer's.
  */
 function loadStatement(name: string, { whole = false } = {}): Statement {
   const or = whole ? 'true or' : '';
@@ -44,9 +45,9 @@ function loadStatement(name: string, { whole = false } = {}): Statement {
       from (
         select * from payments where customer_id = c.id and status in ('scheduled', 'processing')
         union all
-        select * from payments
+        (select * from payments
         where (${orAny} id in (c.failed_payment_id, a.result_id, wanted."paymentId"))
-          and status not in ('scheduled', 'processing')
+          and status not in ('scheduled', 'processing') offset 0)
       ) p where p.customer_id = c.id
     ) p
     where c.id = wanted."customerId"`;
