@@ -1,7 +1,7 @@
 import type { Home } from '@payday/contract';
 import type { Translate } from '@payday/locales';
 import { daysBetween } from '@payday/rules';
-import Award from 'lucide-react-native/icons/award';
+import Crown from 'lucide-react-native/icons/crown';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Badge, Button, Card, Inline, OfflineNotice, Stack, Text } from '../../components';
@@ -36,7 +36,7 @@ function Head({ home, label, children }: HeadProps): ReactElement {
         <Text variant="label" color="muted" heading={2}>
           {label}
         </Text>
-        <Badge icon={Award} label={t('home.tier', { name })} />
+        <Badge icon={Crown} label={t('home.tier', { name })} />
       </Inline>
       {children}
     </Stack>
