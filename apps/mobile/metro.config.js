@@ -4,7 +4,8 @@ const config = getDefaultConfig(__dirname);
 
 /**
  * Metro shakes no trees, so these parts of libraries, which the app never runs, are left out.
- * `from` is the importing file or folder. Jest does not use Metro, so it is the browser tests
+ * Metro remembers an answer for the whole folder of `from`, so no neighbour may need the part.
+ * Jest does not use Metro, so it is the browser tests
  * that would notice a missing part.
  */
 const UNUSED = [
@@ -13,8 +14,6 @@ const UNUSED = [
   // All but the parser.
   { from: 'libphonenumber-js/min/index.js', part: /^(?!.*\/parsePhoneNumber\.js$)\./ },
   { from: 'libphonenumber-js/core/index.js', part: /^(?!.*\/parsePhoneNumber\.js$)\./ },
-  // react-native-render-html takes one function from the index, and the others by their paths.
-  { from: 'ramda/src/index.', part: /^\.\/(?!mapObjIndexed\b)/ },
   // Icons and the progress ring need no SVG parser or filter.
   { from: 'react-native-svg/', part: /^\.\/(xml(\.js)?$|elements\/filters\/)/ },
   // Sentences are plain text, so <Trans> and its HTML parser have no work.

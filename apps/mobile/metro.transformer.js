@@ -1,4 +1,4 @@
-// Expo's own Metro transformer, after two data files have lost what the app never reads.
+// Expo's own Metro transformer, after a few files have lost what the app never reads.
 const { unstable_transformerPath } = require('expo/metro-config');
 const { readFileSync } = require('node:fs');
 const { createHash } = require('node:crypto');
@@ -27,7 +27,12 @@ function northAmericanPhones(source) {
   })}`;
 }
 
+/** react-native-render-html takes one function from ramda's index, and the others by their paths. */
+const oneRamdaFunction = () =>
+  "export { default as mapObjIndexed } from 'ramda/src/mapObjIndexed';";
+
 const TRIMS = [
+  { file: /ramda[\\/](es|src)[\\/]index\.m?js$/, trim: oneRamdaFunction },
   { file: /packages[\\/]locales[\\/]\w+\.json$/, trim: appSentences },
   { file: /libphonenumber-js[\\/]metadata\.min\.json\.js$/, trim: northAmericanPhones },
 ];
