@@ -76,7 +76,7 @@ test.describe('in Spanish', () => {
   }) => {
     const me = await openAs({}, '/support?hardship=true');
     await expect(shown(page, /De lunes a /)).toBeVisible();
-    await expect(shown(page, 'Horario en hora del Centro.')).toBeVisible();
+    await expect(shown(page, 'Según la hora del Centro.')).toBeVisible();
     await expect(page.getByRole('switch', { name: t('support.wantsSpanish') })).toBeChecked();
     await expect(page.getByRole('checkbox')).toBeChecked();
     await button(page, t('support.send')).click();
