@@ -1,11 +1,11 @@
 import type { Home, Reply, Transaction } from '@payday/contract';
 import type { FastifyInstance } from 'fastify';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { createApp } from '../assembly/app';
 import { staffCommands } from '../assembly/commands';
+import { carryOut } from '../cli/carry-out';
 import type { StaffResult } from '../cli/staff-command';
-import { staffActions } from '../cli/tables';
 import type { Context } from '../context';
 import { createLog } from '../log';
 import type { SandboxCustomer, SandboxSignIn } from '../sandbox/customers';
@@ -72,20 +72,8 @@ export class TestDemo {
   async staff(name: string, input: object = {}): Promise<StaffResult> {
     const command = staffCommands.find((candidate) => candidate.name === name);
     if (!command) throw new Error(`No command ${name}`);
-    const signed = {
-      command: name,
-      actor: 'tester',
-      reason: 'a test',
-      created_at: this.ctx.clock.now(),
-    };
-    return command.run({
-      ctx: this.ctx,
-      input: z.object(command.input).parse(input),
-      progress: () => undefined,
-      async record(tx, details, customer_id) {
-        await tx.orm.insert(staffActions).values({ ...signed, details, customer_id });
-      },
-    });
+    const order = { name, input: { ...input }, actor: 'tester', reason: 'a test' };
+    return carryOut(this.ctx, command, order, () => undefined);
   }
 
   async customer(wishes: z.input<typeof SandboxCustomer> = {}): Promise<TestCustomer> {
