@@ -10,7 +10,7 @@ import {
   type Account,
 } from './account';
 import { planWakeup } from './timetable';
-import { reviseWithdrawals } from './withdrawals';
+import { cancelUnsent, reviseWithdrawals } from './withdrawals';
 
 /** A loan turns past due at midnight, whether or not background work has run since. */
 export function refreshStatuses(account: Account): void {
@@ -25,6 +25,10 @@ export function fitScheduled(account: Account): void {
     const accepted = openPayments(account, loan).filter((payment) => payment.accepted);
     const { payable_cents: payable } = coverageOf(loan.balance_cents, accepted);
     reviseWithdrawals(account, shrinkToPayable(scheduledPayments(account, loan), payable));
+    // Today's bank debit is processing at once, but need not go out for a loan that is paid off.
+    if (loan.balance_cents <= 0) {
+      cancelUnsent(account, 'not_needed', (payment) => payment.loan_id === loan.id);
+    }
   }
 }
 

@@ -4,6 +4,7 @@ import { cancelCutoff, wallTimeAt } from '@payday/rules/zones';
 import type { CancelCause, DebitFacts } from '../../mail/letters/payments';
 import type { PaymentRow } from '../payments/tables';
 import { byId, isUnsent, sendLetter, type Account } from './account';
+import { restartGraceIfCovered } from './grace';
 
 export function debitFacts(payment: PaymentRow): DebitFacts {
   const { kind, brand, last4 } = payment;
@@ -31,6 +32,7 @@ export function announceWithdrawal(account: Account, payment: PaymentRow, change
 }
 
 export function cancelWithNotice(account: Account, payment: PaymentRow, cause: CancelCause): void {
+  if (cause !== 'not_needed') restartGraceIfCovered(account, byId(account.loans, payment.loan_id));
   payment.status = 'cancelled';
   sendLetter(account, { kind: 'cancelled', debit: debitFacts(payment), cause });
 }

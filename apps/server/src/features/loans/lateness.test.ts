@@ -1,5 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { useDemo } from '../../testing/demo';
+import { changeAccount } from '../account/change';
+import { failMethod } from '../payments/funds-streak';
 
 const demo = useDemo();
 const LATE = { late_fee_cents: 750, grace_days: 10 };
@@ -55,6 +57,34 @@ describe('lateness', () => {
       '2027-02-17',
       0,
     ]);
+  });
+
+  it('counts them from the day that we cancel a payment that covered the loan', async () => {
+    const ana = await demo.customer({ loan: { late_fee_cents: 750, grace_days: 1 } });
+    await changeAccount(demo.ctx, ana.id, ({ methods }) => {
+      methods.find(({ id }) => id === ana.bank_id).status = 'verifying';
+    });
+    await ana.pay(34_500, { on: '2027-02-08', by: ana.bank_id });
+    await demo.work('2027-02-10T15:00:00Z');
+    await changeAccount(demo.ctx, ana.id, (account) =>
+      failMethod(account, ana.bank_id, 'unusable'),
+    );
+    await demo.work();
+    expect(await lateFees(ana)).toBe(0);
+    expect((await ana.mail())[0].text).toContain('Pay by Thursday, February 11 to avoid');
+  });
+
+  it('counts them from a decline that comes only after the due date has ended', async () => {
+    const ana = await demo.customer({ loan: { late_fee_cents: 750 } });
+    await demo.at('2027-02-08T23:59:58-06:00');
+    vi.spyOn(demo.sandbox.processor, 'charge').mockImplementationOnce(async () => {
+      await demo.at('2027-02-09T00:00:03-06:00');
+      return { outcome: 'declined', code: 'declined' };
+    });
+    expect((await ana.pay(34_500)).status).toBe(402);
+    await demo.work();
+    expect(await lateFees(ana)).toBe(0);
+    expect((await ana.home()).outlook.last_grace_day).toBe('2027-02-09');
   });
 
   it('gives no new grace days for a card declined on the spot', async () => {

@@ -1,14 +1,10 @@
 import { endOfDay } from '@payday/rules/zones';
-import { scheduledPayments, sendLetter, todayOf, type Account } from '../account/account';
+import { scheduledPayments, sendLetter, type Account } from '../account/account';
 import { postFee } from '../account/ledger';
 import { standingOf } from '../account/standing';
 import { hasCome, lateFeeTime, lateFeeWarningTime, nextReminder } from '../account/timetable';
 import { debitFacts } from '../account/withdrawals';
 import type { LoanRow } from './tables';
-
-export function restartGraceDays(account: Account, loan: LoanRow): void {
-  loan.grace_from = todayOf(account, loan);
-}
 
 export function judgeLateness(account: Account, loan: LoanRow): void {
   if (hasCome(account, lateFeeTime(account, loan))) {

@@ -12,6 +12,7 @@ import {
 import { cancelCutoff, dayAt } from '@payday/rules/zones';
 import type { Reader } from '../../http/routes';
 import {
+  byId,
   coverage,
   currentLoan,
   lateFeeAhead,
@@ -25,6 +26,7 @@ import {
 import { lastDayToChange, remindersAhead } from '../account/timetable';
 import { presentMethods } from '../funding/present';
 import { presentPayment } from '../payments/present';
+import type { PaymentRow } from '../payments/tables';
 import { presentTier } from '../vip/present';
 import type { LoanRow } from './tables';
 
@@ -51,13 +53,21 @@ function firstCancellableDate(account: Account, today: Day): Day {
   return account.now <= cancelCutoff(tomorrow) ? tomorrow : addDays(tomorrow, 1);
 }
 
+/** The last failure, while its own loan has something uncovered: it says nothing about the next. */
+function unmendedFailure(account: Account): PaymentRow | null {
+  const failed = account.payments.find(({ id }) => id === account.customer.failed_payment_id);
+  return failed && coverage(account, byId(account.loans, failed.loan_id)).uncovered_cents > 0
+    ? failed
+    : null;
+}
+
 export function presentHome({ t, language }: Reader, account: Account): Home {
   const { customer, now } = account;
   const today = dayAt(now, zoneOf(account));
   const loan = currentLoan(account);
   const outlook = loan && outlookOf(account, loan);
   const later = unpaidLoans(account)[1];
-  const failed = account.payments.find((payment) => payment.id === customer.failed_payment_id);
+  const failed = unmendedFailure(account);
   const paymentsOf = (of: LoanRow): Payment[] =>
     inDateOrder(openPayments(account, of)).map((payment) => presentPayment(t, account, payment));
   return {

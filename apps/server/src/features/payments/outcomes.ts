@@ -1,9 +1,9 @@
 import { returnMeaning, tierAfterReturn, type Cents } from '@payday/rules';
-import { byId, coverage, sendLetter, tierOf, todayOf, type Account } from '../account/account';
+import { byId, sendLetter, tierOf, todayOf, type Account } from '../account/account';
+import { restartGraceIfCovered } from '../account/grace';
 import { post, postFee } from '../account/ledger';
 import { standingOf } from '../account/standing';
 import { debitFacts } from '../account/withdrawals';
-import { restartGraceDays } from '../loans/lateness';
 import type { LoanRow } from '../loans/tables';
 import { accept } from './authorize';
 import { failMethod, noteFailure, noteSuccess } from './funds-streak';
@@ -60,8 +60,8 @@ export function fail(account: Account, payment: PaymentRow, code: string): void 
   if (payment.status !== 'processing' && payment.status !== 'succeeded') return;
   const loan = byId(account.loans, payment.loan_id);
   // A card declined on the spot never covered anything, and so buys no new grace days.
-  const covered = payment.accepted && coverage(account, loan).uncovered_cents === 0;
-  if (covered && todayOf(account, loan) > loan.due_date) restartGraceDays(account, loan);
+  const onTheSpot = !payment.accepted && payment.scheduled_for >= todayOf(account, loan);
+  if (!onTheSpot) restartGraceIfCovered(account, loan);
   if (payment.status === 'succeeded') undoSuccess(account, loan, payment, code);
   payment.status = 'failed';
   payment.failure_code = code;

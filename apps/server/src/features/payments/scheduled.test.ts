@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { useDemo } from '../../testing/demo';
+import { changeAccount } from '../account/change';
+import { openLoan } from '../loans/open-loan';
 
 const demo = useDemo();
 const amounts = async (customer) => (await customer.home()).payments.map((p) => p.amount_cents);
@@ -110,6 +112,28 @@ describe('failures', () => {
     const { text } = (await ana.mail()).find((mail) => mail.kind === 'failed');
     expect(text).toContain('lunes 8 de febrero para evitar un cargo por pago atrasado de $7.50');
     expect((await ana.pay(10_000)).body.home.failed_payment).toBeNull();
+  });
+
+  it('on a loan that was paid off are not shown with the next loan', async () => {
+    const ana = await demo.customer();
+    await ana.pay(34_500, { on: '2027-02-08' });
+    await ana.fault('decline');
+    await ana.pay(10_000);
+    await demo.work('2027-02-08T16:00:00Z');
+    await changeAccount(demo.ctx, ana.id, (account) =>
+      openLoan(account, {
+        principal_cents: 20_000,
+        fee_cents: 3000,
+        due_date: '2027-02-22',
+        terms: account.loans[0],
+        longest_term_days: null,
+        funding_method_id: ana.bank_id,
+      }),
+    );
+    expect(await ana.home()).toMatchObject({
+      loan: { balance_cents: 23_000 },
+      failed_payment: null,
+    });
   });
 
   it.each([

@@ -23,6 +23,16 @@ it('refunds $45 when the fee is waived under a $345 debit', async () => {
   expect((await ana.home()).loan).toMatchObject({ balance_cents: 0, status: 'paid_off' });
 });
 
+it('sends no debit for a loan that a waiver has paid off', async () => {
+  const ana = await demo.customer();
+  await ana.pay(30_000);
+  await ana.pay(4500, { by: ana.bank_id });
+  await demo.staff('loan waive', { customer: ana.email, fee: 'opening' });
+  await demo.work();
+  expect(await ana.charges()).toEqual([30_000]);
+  expect((await ana.send('GET /payments')).body.payments[0].status).toBe('cancelled');
+});
+
 it('waives what was charged after the discount, once, and shrinks what is scheduled', async () => {
   const ana = await demo.customer({ tier: 'Gold' });
   await ana.pay(34_050, { on: '2027-02-08' });
@@ -81,6 +91,16 @@ it('takes nothing after a returned advance, and gives the whole term again when 
     balance_cents: 34_500,
   });
   expect(await ana.charges()).toEqual([]);
+});
+
+it('charges no fee when a debit on a voided loan comes back', async () => {
+  const ana = await demo.customer({ loan: { returned_fee_cents: 3000 } });
+  const { id } = (await ana.pay(10_000, { by: ana.bank_id })).body.payment;
+  await demo.work();
+  await returnAdvance(ana);
+  await demo.staff('loan void', { customer: ana.email });
+  await demo.control('POST /returns', { payment_id: id, code: 'R01' });
+  expect((await ana.home()).loan).toMatchObject({ balance_cents: 0, status: 'paid_off' });
 });
 
 it('voids a loan whose advance was returned, and refunds what was paid', async () => {

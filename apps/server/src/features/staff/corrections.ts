@@ -5,17 +5,10 @@ import { dayAt } from '@payday/rules/zones';
 import { eq } from 'drizzle-orm';
 import { StaffError } from '../../cli/staff-command';
 import type { Connection } from '../../db/database';
-import {
-  byId,
-  coverage,
-  openPayments,
-  sendLetter,
-  todayOf,
-  type Account,
-} from '../account/account';
+import { byId, openPayments, sendLetter, todayOf, type Account } from '../account/account';
+import { restartGraceIfCovered } from '../account/grace';
 import { post } from '../account/ledger';
 import { standingOf } from '../account/standing';
-import { restartGraceDays } from '../loans/lateness';
 import { sendAdvance } from '../loans/open-loan';
 import { transactions, type LoanRow, type TransactionRow } from '../loans/tables';
 import { refundable, refundOverpayment, refundPayment } from '../payments/refund';
@@ -77,8 +70,7 @@ export function refundByReference(account: Account, reference: string, wanted?: 
       `This payment is ${payment.status}, with ${formatCents(most)} that can be refunded.`,
     );
   }
-  const loan = byId(account.loans, payment.loan_id);
-  if (coverage(account, loan).uncovered_cents === 0) restartGraceDays(account, loan);
+  restartGraceIfCovered(account, byId(account.loans, payment.loan_id));
   refundPayment(account, payment, amount);
   return amount;
 }
@@ -120,6 +112,8 @@ export function resendAdvance(account: Account, loan: LoanRow): Day {
 /** Undoes a loan whose advance never arrived, and refunds whatever was paid on it. */
 export function voidLoan(account: Account, loan: LoanRow, ledger: TransactionRow[]): void {
   release(loan);
+  // A debit that was already sent may still come back, and must then cost nothing.
+  Object.assign(loan, { returned_fee_posted: true, late_fee_posted: true });
   for (const fee of standingFees(ledger, loan)) undoFee(account, loan, fee);
   post(account, loan, { type: 'advance', amount: -loan.principal_cents, memo: 'advance_voided' });
   sendLetter(account, { kind: 'advance_voided' });

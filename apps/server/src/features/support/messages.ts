@@ -2,8 +2,8 @@ import type { SupportMessageInput } from '@payday/contract';
 import { and, eq } from 'drizzle-orm';
 import { only, type Connection } from '../../db/database';
 import { sendLetter, unpaidLoans, type Account } from '../account/account';
+import { restartGraceDays } from '../account/grace';
 import { standingOf } from '../account/standing';
-import { restartGraceDays } from '../loans/lateness';
 import { supportMessages, type SupportMessageRow } from './tables';
 
 export const isOpenMessage = eq(supportMessages.status, 'open');
