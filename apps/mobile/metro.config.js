@@ -1,4 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { createHash } = require('node:crypto');
+const { readFileSync } = require('node:fs');
 
 const config = getDefaultConfig(__dirname);
 
@@ -37,5 +39,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
 };
 
 config.transformerPath = require.resolve('./metro.transformer');
+// Expo wraps the transformer, and would go on using its cached work after an edit to it.
+config.cacheVersion = createHash('sha256')
+  .update(readFileSync(config.transformerPath))
+  .digest('hex');
 
 module.exports = config;

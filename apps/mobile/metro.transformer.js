@@ -1,7 +1,5 @@
 // Expo's own Metro transformer, after a few files have lost what the app never reads.
 const { unstable_transformerPath } = require('expo/metro-config');
-const { readFileSync } = require('node:fs');
-const { createHash } = require('node:crypto');
 
 const expo = require(unstable_transformerPath);
 
@@ -44,9 +42,4 @@ module.exports = {
     const source = trim ? Buffer.from(trim(data.toString())) : data;
     return expo.transform(config, root, filename, source, options);
   },
-  getCacheKey: (...parts) =>
-    createHash('sha256')
-      .update(expo.getCacheKey(...parts))
-      .update(readFileSync(__filename))
-      .digest('hex'),
 };
