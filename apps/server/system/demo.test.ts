@@ -42,7 +42,7 @@ describe('a demo in its default folder', () => {
     const script = await get(/src="(.+?\.js)"/.exec(html)?.[1] ?? '');
     expect(script.headers.get('content-encoding')).toBe('br');
     expect(script.headers.get('cache-control')).toContain('immutable');
-    expect((await get('/api/v1/openapi.json')).headers.get('content-encoding')).toBe('br');
+    expect((await get('/api/v1/openapi.json')).headers.get('content-encoding')).toBe('gzip');
 
     expect(await (await get('/history', 'text/html')).text()).toBe(html);
     expect((await get('/missing.js')).status).toBe(404);

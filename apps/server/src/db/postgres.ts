@@ -13,10 +13,16 @@ function connectionOf(client: pg.Pool | pg.PoolClient | pg.Client): Connection {
   return {
     orm: drizzle(client),
     async run<Row>(statement: Statement, values?: unknown[]) {
-      const result = await client.query({ ...statement, values });
+      const result = await client.query({ name: statement.name, text: statement.text }, values);
       return result.rows as Row[];
     },
   };
+}
+
+/** Holds back what is written until this tick ends, so that it costs one system call. */
+function sendTogether({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }
 
 async function admitUnderLock(url: string, claim?: Claim): Promise<void> {
@@ -65,6 +71,7 @@ export async function openPostgres(
       let broken = false;
       try {
         // BEGIN travels with the first statement. It can fail only with the whole connection.
+        sendTogether(client);
         const begun = client.query('begin');
         begun.catch(ignore);
         const result = await work(tx);

@@ -61,7 +61,8 @@ export async function createHttpServer(ctx: Context): Promise<FastifyInstance> {
   addSafetyHeaders(app, ctx.settings);
   if (ctx.log.isLevelEnabled('info')) logRequests(app);
   await app.register(compress, {
-    encodings: ['br', 'gzip'],
+    // For a few kilobytes of JSON, gzip is as small as Brotli and takes half the time.
+    encodings: ['gzip', 'br'],
     threshold: COMPRESS_FROM_BYTES,
     globalDecompression: false,
   });

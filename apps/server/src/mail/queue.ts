@@ -31,7 +31,9 @@ export function envelope(
   };
 }
 
-/** For mail that is not about a locked account, such as a code. */
+const AHEAD_OF_THE_QUEUE = new Date(0).toISOString();
+
+/** For mail that someone is waiting for, such as a code. It goes before a payday's receipts. */
 export async function queueMail(tx: Connection, mail: OutboxRow): Promise<void> {
-  await tx.orm.insert(outbox).values(mail);
+  await tx.orm.insert(outbox).values({ ...mail, next_try_at: AHEAD_OF_THE_QUEUE });
 }

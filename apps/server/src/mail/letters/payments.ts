@@ -34,7 +34,9 @@ export type PaymentLetter =
   | { kind: 'refund'; debit: DebitFacts; amount: Cents; standing: Standing };
 
 const valuesOf = (debit: DebitFacts, { t, settings }: Desk) => ({
-  ...debit,
+  amount: debit.amount,
+  date: debit.date,
+  reference: debit.reference,
   method: wordMethodInSentence(t, debit.method),
   lender: settings.lender.name,
 });
