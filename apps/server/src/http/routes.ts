@@ -88,9 +88,14 @@ export function serveEndpoints(
   handlers: Handlers,
   findCaller: (ctx: Context, token: string) => Promise<Caller | null>,
 ): void {
-  async function requireCaller(request: FastifyRequest): Promise<void> {
+  // On an open route, a token only tells which language to answer in.
+  async function noteCaller(request: FastifyRequest): Promise<void> {
     const token = /^bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     request.caller = token ? await findCaller(ctx, token) : null;
+  }
+
+  async function requireCaller(request: FastifyRequest): Promise<void> {
+    await noteCaller(request);
     if (!request.caller) throw new Refusal('signed_out');
   }
 
@@ -103,7 +108,7 @@ export function serveEndpoints(
       url: API_PREFIX + path,
       schema: schemaOf(endpoint),
       serializerCompiler: compileReply,
-      onRequest: endpoint.open ? [] : [requireCaller],
+      onRequest: endpoint.open ? noteCaller : requireCaller,
       handler(request, reply) {
         const { params, query, body, caller } = request;
         const { language, t } = readerOf(request);

@@ -29,6 +29,7 @@ import {
   todayOf,
   type Account,
 } from './account';
+import { blockedLoans } from './grace';
 import type { WakeupRow } from './tables';
 
 export const hasCome = (account: Account, time: Instant | null): boolean =>
@@ -71,6 +72,7 @@ function lateFeeLooms(account: Account, loan: LoanRow): boolean {
     loan.status === 'past_due' &&
     lateFeeAhead(account, loan) > 0 &&
     !account.customer.late_fee_held &&
+    !blockedLoans(account).includes(loan) &&
     coverage(account, loan).uncovered_cents > 0
   );
 }

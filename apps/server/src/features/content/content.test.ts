@@ -170,3 +170,10 @@ describe('the starter content', () => {
     expect(await questions('en')).toEqual(['A']);
   });
 });
+
+it("answers an open route in the customer's own language when no other is asked for", async () => {
+  const ana = await demo.customer({ language: 'es' });
+  const { body } = await ana.send('GET /faq', undefined, { query: { lang: 'x'.repeat(40) } });
+  expect(body.error.message).toBe('Hay datos que debe corregir.');
+  expect((await demo.as('stale-token')('GET /faq')).status).toBe(200);
+});

@@ -25,11 +25,8 @@ function confirmedOption(account: Account, loan: LoanRow, input: DueDateChangeIn
   return option;
 }
 
-function moveDate(account: Account, input: DueDateChangeInput): DueDateChangeRow {
-  const loan = currentLoan(account);
-  const refusal = changeRefusal(account, loan);
-  if (refusal || !loan) throw new Refusal(refusal ?? 'no_active_loan');
-  const option = confirmedOption(account, loan, input);
+/** Moves the date and the payments that go with it. The caller has checked that it may. */
+export function moveDate(account: Account, loan: LoanRow, option: DateOption): DueDateChangeRow {
   const revisions = revisionsFor(account, loan, option);
   const dates = { old_date: loan.due_date, new_date: option.date };
 
@@ -73,7 +70,10 @@ export function changeDueDate(
           await tx.orm.select().from(dueDateChanges).where(eq(dueDateChanges.id, earlier)),
         );
       }
-      const change = moveDate(account, input);
+      const loan = currentLoan(account);
+      const refusal = changeRefusal(account, loan);
+      if (refusal || !loan) throw new Refusal(refusal ?? 'no_active_loan');
+      const change = moveDate(account, loan, confirmedOption(account, loan, input));
       useKey(account, key, request, change.id);
       return change;
     },

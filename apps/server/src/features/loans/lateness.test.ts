@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { useDemo } from '../../testing/demo';
 import { changeAccount } from '../account/change';
 import { failMethod } from '../payments/funds-streak';
+import { openLoan } from './open-loan';
 
 const demo = useDemo();
 const LATE = { late_fee_cents: 750, grace_days: 10 };
@@ -94,6 +95,33 @@ describe('lateness', () => {
     await ana.pay(34_500);
     expect((await ana.home()).outlook.last_grace_day).toBe('2027-02-18');
   });
+});
+
+it('charges no late fee on a loan that cannot be paid while a reopened one is processing', async () => {
+  const ana = await demo.customer();
+  const { id } = (await ana.pay(34_500, { by: ana.bank_id })).body.payment;
+  await demo.work();
+  await demo.work('2027-02-03T15:00:00Z');
+  await changeAccount(demo.ctx, ana.id, (account) =>
+    openLoan(account, {
+      principal_cents: 10_000,
+      fee_cents: 0,
+      due_date: '2027-02-10',
+      terms: { ...account.loans[0], late_fee_cents: 750 },
+      longest_term_days: null,
+      funding_method_id: ana.bank_id,
+    }),
+  );
+  await demo.control('POST /returns', { payment_id: id, code: 'R01' });
+  await demo.at('2027-02-10T15:00:00Z');
+  await ana.pay(34_500, { by: ana.bank_id });
+  for (const day of [10, 11, 12]) await demo.work(`2027-02-${day}T15:00:00Z`);
+  expect((await ana.home()).outlook).toMatchObject({
+    payable_cents: 10_000,
+    last_grace_day: '2027-02-12',
+  });
+  await demo.work('2027-02-13T15:00:00Z');
+  expect(await lateFees(ana)).toBe(1);
 });
 
 describe('VIP', () => {

@@ -1,6 +1,6 @@
 import { returnMeaning, tierAfterReturn, type Cents } from '@payday/rules';
 import { byId, sendLetter, tierOf, todayOf, type Account } from '../account/account';
-import { restartGraceIfCovered } from '../account/grace';
+import { restartGraceIfBlocked, restartGraceIfCovered } from '../account/grace';
 import { post, postFee } from '../account/ledger';
 import { standingOf } from '../account/standing';
 import { debitFacts } from '../account/withdrawals';
@@ -17,6 +17,7 @@ function postingOf({ id, last4, reference_no, scheduled_for }: PaymentRow) {
 
 export function succeed(account: Account, payment: PaymentRow): void {
   const loan = byId(account.loans, payment.loan_id);
+  if (payment.accepted) restartGraceIfBlocked(account);
   payment.status = 'succeeded';
   accept(account, payment);
   const memo = `${payment.kind}_payment` as const;
@@ -61,7 +62,10 @@ export function fail(account: Account, payment: PaymentRow, code: string): void 
   const loan = byId(account.loans, payment.loan_id);
   // A card declined on the spot never covered anything, and so buys no new grace days.
   const onTheSpot = !payment.accepted && payment.scheduled_for >= todayOf(account, loan);
-  if (!onTheSpot) restartGraceIfCovered(account, loan);
+  if (!onTheSpot) {
+    restartGraceIfCovered(account, loan);
+    restartGraceIfBlocked(account);
+  }
   if (payment.status === 'succeeded') undoSuccess(account, loan, payment, code);
   payment.status = 'failed';
   payment.failure_code = code;

@@ -116,3 +116,17 @@ it('voids a loan whose advance was returned, and refunds what was paid', async (
     ['refund', 10_000],
   ]);
 });
+
+it('extends a loan that is too close for the app, within the same limits', async () => {
+  const ana = await demo.customer({ loan: { extension_fee_cents: 1500, extensions_used: 1 } });
+  await ana.pay(34_500, { on: '2027-02-08' });
+  await demo.at('2027-02-08T14:00:00Z');
+  const extend = (to) => demo.staff('loan extend', { customer: ana.email, to });
+  await expect(extend('2027-02-17')).rejects.toThrow('no later than 2027-02-16');
+  await extend('2027-02-12');
+  await expect(extend('2027-02-13')).rejects.toThrow('Both extensions');
+  await demo.work('2027-02-11T20:00:00Z');
+  expect(await ana.charges()).toEqual([]);
+  await demo.work('2027-02-12T20:00:00Z');
+  expect(await ana.charges()).toEqual([34_500]);
+});

@@ -1,4 +1,4 @@
-import { formatCents, readAmount } from '@payday/rules';
+import { formatCents, isDay, readAmount } from '@payday/rules';
 import { z } from 'zod';
 import {
   staffCommand,
@@ -19,6 +19,7 @@ import {
   voidLoan,
   waiveFee,
 } from './corrections';
+import { extendByStaff } from './extend';
 import { customerInput, findCustomerId } from './find-customer';
 import { showCustomer } from './show-customer';
 
@@ -102,6 +103,20 @@ export const loanCommands: StaffCommand[] = [
         const { payment, amount } = call.input;
         return `Refunded ${formatCents(refundByReference(account, payment, amount))}.`;
       }),
+  }),
+  staffCommand({
+    ...decision,
+    name: 'loan extend',
+    summary: 'Extend the due date at no fee, also when it is too close or past for the app to',
+    example: `casey@example.com --to 2027-02-12 ${SIGNED} "Called: paycheck is late"`,
+    input: {
+      ...onLoan,
+      to: z
+        .string()
+        .refine(isDay, 'write a real date as YYYY-MM-DD')
+        .describe('the new due date, as YYYY-MM-DD'),
+    },
+    run: (call) => correct(call, (account, loan) => extendByStaff(account, loan, call.input.to)),
   }),
   staffCommand({
     ...decision,

@@ -1,0 +1,23 @@
+import { dateLimits, laterOf, MAX_EXTENSIONS, type Day } from '@payday/rules';
+import { StaffError } from '../../cli/staff-command';
+import { openPayments, payScheduleOf, todayOf, type Account } from '../account/account';
+import { moveDate } from '../due-dates/change-due-date';
+import type { LoanRow } from '../loans/tables';
+
+/** For the customer whom the app told to call. The limits on dates and extensions still hold. */
+export function extendByStaff(account: Account, loan: LoanRow, date: Day): string {
+  if (loan.on_hold || loan.status === 'paid_off' || loan.status === 'charged_off') {
+    throw new StaffError('Only an active or past-due loan can be extended.');
+  }
+  if (loan.extensions_used >= MAX_EXTENSIONS) throw new StaffError('Both extensions are used.');
+  const after = laterOf(loan.due_date, todayOf(account, loan));
+  const last = dateLimits(loan, payScheduleOf(account))[0]?.last_date ?? after;
+  if (date <= after || date > last) {
+    throw new StaffError(`The new date must be after ${after}, and no later than ${last}.`);
+  }
+  const free = { fee_cents: 0, discount_cents: 0, new_balance_cents: loan.balance_cents };
+  moveDate(account, loan, { ...free, date, kind: 'extension' });
+  loan.late_fee_warned = false;
+  const onItsWay = openPayments(account, loan).some(({ status }) => status === 'processing');
+  return `Now due on ${date}.${onItsWay ? ' A payment that is processing will still be taken.' : ''}`;
+}
