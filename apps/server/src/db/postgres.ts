@@ -13,6 +13,7 @@ function connectionOf(client: pg.Pool | pg.PoolClient | pg.Client): Connection {
   return {
     orm: drizzle(client),
     async run<Row>(statement: Statement, values?: unknown[]) {
+      if (client instanceof pg.Client) sendTogether(client);
       const result = await client.query({ name: statement.name, text: statement.text }, values);
       return result.rows as Row[];
     },
@@ -20,7 +21,7 @@ function connectionOf(client: pg.Pool | pg.PoolClient | pg.Client): Connection {
 }
 
 /** Holds back what is written until this tick ends, so that it costs one system call. */
-function sendTogether({ connection: { stream } }: pg.PoolClient): void {
+function sendTogether({ connection: { stream } }: Pick<pg.Client, 'connection'>): void {
   stream.cork();
   process.nextTick(() => stream.uncork());
 }

@@ -1,7 +1,6 @@
 // On payday many customers pay in the same instant. Their changes share one transaction, and so
 // one synced commit. Whoever cannot be served in the group is then served alone, in the usual way.
 import type { Context } from '../../context';
-import type { Connection } from '../../db/database';
 import { gathering } from '../../db/gathering';
 import { isOutage } from '../../db/outage';
 import type { Account } from './account';
@@ -29,32 +28,29 @@ function tryChange(ctx: Context, account: Account, order: Order): Outcome {
   }
 }
 
-async function serveGroup(
-  ctx: Context,
-  tx: Connection,
-  orders: readonly Order[],
-): Promise<Outcome[]> {
+async function serveGroup(ctx: Context, orders: readonly Order[]): Promise<Outcome[]> {
   const wanted = orders.map((order) => order.wanted);
-  const accounts = await lockAccounts(ctx, tx, wanted, { skipLocked: true });
-  const save = trackChanges(accounts.filter((account) => account !== null));
-  const outcomes = orders.map((order, index) => {
-    const account = accounts[index];
-    return account ? tryChange(ctx, account, order) : null;
+  const { outcomes, saved } = await ctx.db.transaction(async (tx) => {
+    const accounts = await lockAccounts(ctx, tx, wanted, { skipLocked: true });
+    const save = trackChanges(accounts.filter((account) => account !== null));
+    const outcomes = orders.map((order, index) => {
+      const account = accounts[index];
+      return account ? tryChange(ctx, account, order) : null;
+    });
+    // Not awaited here, so that COMMIT travels with it. If it fails, that COMMIT rolls back.
+    const changed = outcomes.flatMap((outcome) => outcome?.account ?? []);
+    return { outcomes, saved: Promise.allSettled([save(tx, changed)]) };
   });
-  await save(
-    tx,
-    outcomes.flatMap((outcome) => outcome?.account ?? []),
-  );
+  const [write] = await saved;
+  if (write.status === 'rejected') throw write.reason;
   return outcomes;
 }
 
 const joinGroup = gathering<Order, Outcome>((ctx, orders) =>
-  ctx.db
-    .transaction((tx) => serveGroup(ctx, tx, orders))
-    .catch((error: unknown) => {
-      if (isOutage(error)) throw error;
-      return orders.map(() => null);
-    }),
+  serveGroup(ctx, orders).catch((error: unknown) => {
+    if (isOutage(error)) throw error;
+    return orders.map(() => null);
+  }),
 );
 
 /** As `changeAccount`, for a change that touches nothing but the account, and so can run twice. */
