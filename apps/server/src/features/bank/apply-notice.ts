@@ -3,6 +3,7 @@ import type { Context } from '../../context';
 import { isKnownChange, readCorrection } from '../../rails/nacha/corrections';
 import { isDebit, type NachaEntry } from '../../rails/nacha/entry';
 import { byId, type Account } from '../account/account';
+import { findBankAccount } from '../funding/add-method';
 import { holdLoan } from '../loans/hold';
 import { failMethod } from '../payments/funds-streak';
 import { fail } from '../payments/outcomes';
@@ -44,22 +45,33 @@ export function applyChange(
   return null;
 }
 
+/** The customer may have removed the account since the entry was sent, and added it again. */
+function methodNowFor(ctx: Context, account: Account, sent: BankEntryRow): string {
+  const used = byId(account.methods, sent.funding_method_id);
+  const number = ctx.vault.open('account_number', used.processor_ref);
+  return (findBankAccount(ctx, account, used, number) ?? used).id;
+}
+
 /** The money did come back, so even a code that we do not know undoes the entry. */
 export function applyReturn(
+  ctx: Context,
   account: Account,
   sent: BankEntryRow,
   code: string,
 ): NoticeProblem | null {
   const meaning = returnMeaning(code);
   const doubt = meaning === 'other_return' ? 'unknown_code' : null;
+  const methodId = methodNowFor(ctx, account, sent);
   if (sent.kind === 'debit') {
+    if (meaning === 'unusable' || meaning === 'not_authorized')
+      failMethod(account, methodId, meaning);
     fail(account, byId(account.payments, sent.payment_id), code);
     return doubt;
   }
   if (sent.kind === 'advance') holdLoan(account, byId(account.loans, sent.loan_id));
   // Authorising anew would make the account active, and one that failed its test was never verified.
   if (sent.kind === 'test' || meaning === 'unusable') {
-    failMethod(account, sent.funding_method_id, 'unusable');
+    failMethod(account, methodId, 'unusable');
   }
   return sent.kind === 'test' ? doubt : `${sent.kind}_returned`;
 }

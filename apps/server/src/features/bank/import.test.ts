@@ -37,6 +37,23 @@ async function debtor(amount = 34_500, loan = {}) {
 }
 
 describe('a returned debit', () => {
+  it('stops its account also when that was removed and added again', async () => {
+    const ana = await debtor(10_000);
+    await demo.work(SETTLED);
+    await ana.send('DELETE /funding-methods/:id', undefined, { id: ana.bank_id });
+    const { routing_number, account_number } = ana.debit;
+    const added = await ana.send('POST /funding-methods', {
+      kind: 'bank',
+      routing_number,
+      account_number,
+    });
+    const { id } = added.body.funding_method;
+    await ana.pay(10_000, { by: id, on: '2027-02-08' });
+    await answer(answerTo(ana.debit, 'R10'));
+    expect(await bankOf(ana, id)).toMatchObject({ status: 'failed', fault: 'not_authorized' });
+    expect(await statuses(ana)).toEqual(['failed', 'cancelled']);
+  });
+
   it('reopens the loan that it paid off, once', async () => {
     const ana = await debtor();
     await demo.work(SETTLED);

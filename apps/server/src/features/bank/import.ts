@@ -61,7 +61,9 @@ async function apply(
     tx,
     sent.customer_id,
     (account) =>
-      change ? applyChange(ctx, account, sent, notice.notice) : applyReturn(account, sent, code),
+      change
+        ? applyChange(ctx, account, sent, notice.notice)
+        : applyReturn(ctx, account, sent, code),
     sent.kind === 'debit' && sent.payment_id ? { paymentId: sent.payment_id } : { whole: true },
   );
   return { outcome: change && problem ? 'not_applied' : 'applied', problem };

@@ -51,15 +51,25 @@ export function addCard(
   });
 }
 
-/** Gives the method that the customer already has for this account, if any, in whatever state. */
-export function addBankAccount(ctx: Context, account: Account, input: BankAccountInput): MethodRow {
-  const known = account.methods.find(
+/** The method that the customer has for this account now, in whatever state. */
+export function findBankAccount(
+  ctx: Context,
+  account: Account,
+  wanted: Pick<MethodRow, 'routing_number' | 'brand'>,
+  accountNumber: string,
+): MethodRow | undefined {
+  return keptMethods(account).find(
     (method) =>
-      method.status !== 'removed' &&
-      method.routing_number === input.routing_number &&
-      method.brand === input.account_type &&
-      ctx.vault.open('account_number', method.processor_ref) === input.account_number,
+      method.routing_number === wanted.routing_number &&
+      method.brand === wanted.brand &&
+      ctx.vault.open('account_number', method.processor_ref) === accountNumber,
   );
+}
+
+/** An account that the customer already has is not added again. */
+export function addBankAccount(ctx: Context, account: Account, input: BankAccountInput): MethodRow {
+  const wanted = { routing_number: input.routing_number, brand: input.account_type };
+  const known = findBankAccount(ctx, account, wanted, input.account_number);
   if (known) return known;
   const method = addMethod(account, {
     kind: 'bank',

@@ -1,4 +1,4 @@
-import { returnMeaning, tierAfterReturn, type Cents } from '@payday/rules';
+import { isLackOfFunds, tierAfterReturn, type Cents } from '@payday/rules';
 import { byId, sendLetter, tierOf, todayOf, type Account } from '../account/account';
 import { restartGraceIfBlocked, restartGraceIfCovered } from '../account/grace';
 import { post, postFee } from '../account/ledger';
@@ -6,7 +6,7 @@ import { standingOf } from '../account/standing';
 import { debitFacts } from '../account/withdrawals';
 import type { LoanRow } from '../loans/tables';
 import { accept } from './authorize';
-import { failMethod, noteFailure, noteSuccess } from './funds-streak';
+import { noteFailure, noteSuccess } from './funds-streak';
 import { refundOverpayment } from './refund';
 import type { PaymentRow } from './tables';
 
@@ -45,13 +45,15 @@ function undoSuccess(account: Account, loan: LoanRow, payment: PaymentRow, code:
   customer.vip_tier_id = tierAfterReturn(tiers, tierOf(account), customer.on_time_payments).id;
 }
 
-/** What a bank's return means beyond the failure itself. Gives the fee that it cost. */
-function heedReturn(account: Account, loan: LoanRow, payment: PaymentRow, code: string): Cents {
-  const meaning = returnMeaning(code);
-  if (meaning === 'unusable' || meaning === 'not_authorized') {
-    failMethod(account, payment.funding_method_id, meaning);
-  }
-  if (meaning !== 'lack_of_funds' || loan.returned_fee_posted || loan.on_hold) return 0;
+/** A bank's return for lack of funds costs a fee, once per loan. Gives what it cost. */
+function postReturnedFee(
+  account: Account,
+  loan: LoanRow,
+  payment: PaymentRow,
+  code: string,
+): Cents {
+  const bounced = payment.kind === 'bank' && isLackOfFunds(code);
+  if (!bounced || loan.returned_fee_posted || loan.on_hold) return 0;
   loan.returned_fee_posted = true;
   return postFee(account, loan, 'returned_fee', loan.returned_fee_cents);
 }
@@ -74,7 +76,7 @@ export function fail(account: Account, payment: PaymentRow, code: string): void 
     kind: 'failed',
     debit: debitFacts(payment),
     failure_code: code,
-    returned_fee: payment.kind === 'bank' ? heedReturn(account, loan, payment, code) : 0,
+    returned_fee: postReturnedFee(account, loan, payment, code),
     stopped: noteFailure(account, payment, code),
     standing: standingOf(account, loan),
   });
