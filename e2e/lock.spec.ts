@@ -19,7 +19,7 @@ async function leaveFor(page: Page, minutes: number) {
 test.beforeEach(({ page }) => page.clock.install());
 
 inBothLanguages(() => {
-  test('12. Background lock', async ({ page, openAs, t }) => {
+  test('check 12: background lock', async ({ page, openAs, t }) => {
     const { password } = await openAs();
     const balance = shown(page, '$345.00');
     await expect(balance.first()).toBeVisible();

@@ -3,7 +3,7 @@ import { expect, inBothLanguages, shown, test } from './support';
 const PAY = /^(Pay|Pagar)\b/;
 
 inBothLanguages(() => {
-  test('10. Offline mode', async ({ page, context, openAs, t }) => {
+  test('check 10: offline mode', async ({ page, context, openAs, t }) => {
     await openAs();
     const pay = page.getByRole('button', { name: PAY }).first();
     await expect(pay).toBeEnabled();

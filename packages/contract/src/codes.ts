@@ -88,7 +88,6 @@ export const PAYMENT_STATUSES = [
   'cancelled',
 ] as const;
 export const METHOD_KINDS = ['bank', 'card'] as const;
-export type MethodKind = (typeof METHOD_KINDS)[number];
 export const METHOD_STATUSES = ['active', 'verifying', 'failed', 'removed'] as const;
 /** Why a method is `failed`. Only an `unusable` one cannot be authorised anew. */
 export const METHOD_FAULTS = ['lack_of_funds', 'not_authorized', 'unusable'] as const;

@@ -40,7 +40,6 @@ export function withDayOfMonth(day: Day, date: number): Day {
   return day.slice(0, 8) + String(Math.min(date, daysInMonth(day))).padStart(2, '0');
 }
 
-export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
 export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
 
 /** Both ends included; empty when `last` is before `first`. */
