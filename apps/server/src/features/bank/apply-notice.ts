@@ -4,6 +4,7 @@ import { isKnownChange, readCorrection } from '../../rails/nacha/corrections';
 import { isDebit, type NachaEntry } from '../../rails/nacha/entry';
 import { byId, type Account } from '../account/account';
 import { findBankAccount } from '../funding/add-method';
+import type { MethodRow } from '../funding/tables';
 import { holdLoan } from '../loans/hold';
 import { failMethod } from '../payments/funds-streak';
 import { fail } from '../payments/outcomes';
@@ -26,6 +27,13 @@ export function mismatchOf(notice: Notice, sent: BankEntryRow): NoticeProblem | 
   return sameWay && notice.amount_cents === sent.amount_cents ? null : 'other_amount';
 }
 
+/** The customer may have removed the account since the entry was sent, and added it again. */
+function methodNowFor(ctx: Context, account: Account, sent: BankEntryRow): MethodRow {
+  const used = byId(account.methods, sent.funding_method_id);
+  const number = ctx.vault.open('account_number', used.processor_ref);
+  return findBankAccount(ctx, account, used, number) ?? used;
+}
+
 export function applyChange(
   ctx: Context,
   account: Account,
@@ -34,7 +42,7 @@ export function applyChange(
 ): NoticeProblem | null {
   const correction = readCorrection(code, corrected_data);
   if (!correction) return isKnownChange(code) ? 'bad_correction' : 'unknown_code';
-  const method = byId(account.methods, sent.funding_method_id);
+  const method = methodNowFor(ctx, account, sent);
   method.routing_number = correction.routing_number ?? method.routing_number;
   method.brand = correction.account_type ?? method.brand;
   method.holder_name = correction.name ?? method.holder_name;
@@ -43,13 +51,6 @@ export function applyChange(
     method.last4 = last4Of(correction.account_number);
   }
   return null;
-}
-
-/** The customer may have removed the account since the entry was sent, and added it again. */
-function methodNowFor(ctx: Context, account: Account, sent: BankEntryRow): string {
-  const used = byId(account.methods, sent.funding_method_id);
-  const number = ctx.vault.open('account_number', used.processor_ref);
-  return (findBankAccount(ctx, account, used, number) ?? used).id;
 }
 
 /** The money did come back, so even a code that we do not know undoes the entry. */
@@ -61,7 +62,7 @@ export function applyReturn(
 ): NoticeProblem | null {
   const meaning = returnMeaning(code);
   const doubt = meaning === 'other_return' ? 'unknown_code' : null;
-  const methodId = methodNowFor(ctx, account, sent);
+  const methodId = methodNowFor(ctx, account, sent).id;
   if (sent.kind === 'debit') {
     if (meaning === 'unusable' || meaning === 'not_authorized')
       failMethod(account, methodId, meaning);

@@ -36,18 +36,23 @@ async function debtor(amount = 34_500, loan = {}) {
   return { ...ana, payment, debit, advance };
 }
 
+/** Gives the id that the debited account has after it was removed and added again. */
+async function debtorWhoAddedItAgain() {
+  const ana = await debtor(10_000);
+  await demo.work(SETTLED);
+  await ana.send('DELETE /funding-methods/:id', undefined, { id: ana.bank_id });
+  const { routing_number, account_number } = ana.debit;
+  const added = await ana.send('POST /funding-methods', {
+    kind: 'bank',
+    routing_number,
+    account_number,
+  });
+  return { ana, id: added.body.funding_method.id };
+}
+
 describe('a returned debit', () => {
   it('stops its account also when that was removed and added again', async () => {
-    const ana = await debtor(10_000);
-    await demo.work(SETTLED);
-    await ana.send('DELETE /funding-methods/:id', undefined, { id: ana.bank_id });
-    const { routing_number, account_number } = ana.debit;
-    const added = await ana.send('POST /funding-methods', {
-      kind: 'bank',
-      routing_number,
-      account_number,
-    });
-    const { id } = added.body.funding_method;
+    const { ana, id } = await debtorWhoAddedItAgain();
     await ana.pay(10_000, { by: id, on: '2027-02-08' });
     await answer(answerTo(ana.debit, 'R10'));
     expect(await bankOf(ana, id)).toMatchObject({ status: 'failed', fault: 'not_authorized' });
@@ -240,4 +245,10 @@ it('keeps account numbers out of the database and of what staff are shown', asyn
   const everything = JSON.stringify([shown, await ana.home()]) + (await dumpOf(demo.ctx.db));
   expect(everything).toContain(ana.debit.trace);
   expect(everything).not.toMatch(new RegExp(`${ana.debit.account_number}|98765432101234`));
+});
+
+it('corrects an account also when that was removed and added again', async () => {
+  const { ana, id } = await debtorWhoAddedItAgain();
+  await answer(answerTo(ana.debit, 'C01', '1918171614'));
+  expect((await bankOf(ana, id)).last4).toBe('1614');
 });
